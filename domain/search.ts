@@ -1,0 +1,81 @@
+import { assemble, canBeChoseong, combineCharacter, disassemble, hasBatchim } from 'es-hangul';
+
+import type { Project, Task } from './records';
+import { foldForSearch } from './text';
+
+const HANGUL_SYLLABLE = /^[가-힣]$/;
+const HANGUL_CONSONANT = /[ㄱ-ㅎ]/g;
+const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g;
+
+// Unicode orders syllables by initial consonant, then by 21 vowels, then by 28 finals.
+const SYLLABLES_PER_INITIAL = 21 * 28;
+
+const syllablesByInitial = new Map<string, { syllable: string; jamo: string }[]>();
+const foldedTextByTask = new WeakMap<Task, string>();
+
+function listSyllables(initial: string): { syllable: string; jamo: string }[] {
+  let syllables = syllablesByInitial.get(initial);
+  if (!syllables) {
+    const firstCode = combineCharacter(initial, 'ㅏ').charCodeAt(0);
+    syllables = Array.from({ length: SYLLABLES_PER_INITIAL }, (_, offset) => {
+      const syllable = String.fromCharCode(firstCode + offset);
+      return { syllable, jamo: disassemble(syllable) };
+    });
+    syllablesByInitial.set(initial, syllables);
+  }
+  return syllables;
+}
+
+function createInitialPattern(initial: string): string {
+  return `[${initial}${combineCharacter(initial, 'ㅏ')}-${combineCharacter(initial, 'ㅣ', 'ㅎ')}]`;
+}
+
+/** Matches what further typing can turn the syllable into: 고 into 과, or 복 into 보고. */
+function createPartialSyllablePattern(syllable: string): string {
+  const jamo = disassemble(syllable);
+  const completions = listSyllables(jamo.charAt(0)).filter((candidate) => candidate.jamo.startsWith(jamo));
+  const completionPattern = `[${completions.map((candidate) => candidate.syllable).join('')}]`;
+  if (!hasBatchim(syllable)) return completionPattern;
+  return `(?:${completionPattern}|${assemble([...jamo.slice(0, -1)])}${createInitialPattern(jamo.slice(-1))})`;
+}
+
+function createTermPattern(term: string): RegExp {
+  // A Korean keyboard joins two typed initials, such as ㅂ and ㅅ, into one cluster.
+  const characters = [...term.replace(HANGUL_CONSONANT, (consonant) => disassemble(consonant))];
+  const patterns = characters.map((character, index) => {
+    if (canBeChoseong(character)) return createInitialPattern(character);
+    if (index === characters.length - 1 && HANGUL_SYLLABLE.test(character)) {
+      return createPartialSyllablePattern(character);
+    }
+    return character.replace(REGEXP_SYNTAX, '\\$&');
+  });
+  return new RegExp(patterns.join(''));
+}
+
+/** Returns a predicate that is true when text from foldForSearch contains every word of `query`. */
+export function createMatcher(query: string): (foldedText: string) => boolean {
+  const patterns = foldForSearch(query).split(/\s+/).filter(Boolean).map(createTermPattern);
+  return (foldedText) => patterns.every((pattern) => pattern.test(foldedText));
+}
+
+function getFoldedText(task: Task): string {
+  let foldedText = foldedTextByTask.get(task);
+  if (foldedText === undefined) {
+    foldedText = foldForSearch(`${task.title}\n${task.notes}\n`);
+    foldedTextByTask.set(task, foldedText);
+  }
+  return foldedText;
+}
+
+/** Searches title, notes and project name, and preserves the order of `tasks`. */
+export function searchTasks(
+  tasks: readonly Task[],
+  projects: ReadonlyMap<string, Project>,
+  query: string,
+): readonly Task[] {
+  if (!query.trim()) return tasks;
+  const isMatch = createMatcher(query);
+  const foldedNames = new Map<string | null, string>();
+  for (const project of projects.values()) foldedNames.set(project.id, foldForSearch(project.name));
+  return tasks.filter((task) => isMatch(getFoldedText(task) + (foldedNames.get(task.projectId) ?? '')));
+}

@@ -1,0 +1,8 @@
+import { backup } from './backup';
+import { common } from './common';
+import { planning } from './planning';
+import { settings } from './settings';
+import { tasks } from './tasks';
+import { waiting } from './waiting';
+
+export const ko = { ...common, ...tasks, ...planning, ...waiting, ...settings, ...backup };
