@@ -1,0 +1,82 @@
+import { TABLE_NAMES, type RecordTypes, type TableName, type Tables, type UserData } from '@/domain/dataset';
+import type { Recurrence, Task } from '@/domain/records';
+import { isOccurrence, type Occurrence } from '@/domain/recurrence';
+import { getNameKey } from '@/domain/text';
+
+import type { Command, Draft } from '../draft';
+import { addSkippedIndexes, removeTasks } from './deletion';
+import { replaceProjects } from './projects';
+import { applyRecurrence } from './recurrences';
+
+export function replaceWithBackup(backup: UserData): Command {
+  return (draft) => {
+    for (const table of TABLE_NAMES) {
+      for (const id of draft.base[table].keys()) draft.delete(table, id);
+      for (const record of backup[table].values()) draft.put(table, record);
+    }
+    draft.updateSettings(backup.settings);
+  };
+}
+
+function putNewerRecords<Name extends TableName>(draft: Draft, backup: Tables, table: Name): void {
+  const localRecords = (draft.base as Tables)[table];
+  for (const record of backup[table].values() as Iterable<RecordTypes[Name]>) {
+    const local = localRecords.get(record.id);
+    if (!local || record.updatedAt > local.updatedAt) draft.put(table, record);
+  }
+}
+
+/** A project from the file is united with the local project of the same name. */
+function uniteProjects(draft: Draft): void {
+  const importedProjects = new Set(draft.getTableChanges('projects').upserted);
+  const localProjects = [...draft.data.projects.values()].filter((project) => !importedProjects.has(project));
+  const localIdsByName = new Map(localProjects.map((project) => [getNameKey(project.name), project.id]));
+  const targetIds = new Map<string, string>();
+  for (const project of importedProjects) {
+    const localId = localIdsByName.get(getNameKey(project.name));
+    if (localId) targetIds.set(project.id, localId);
+  }
+  if (targetIds.size > 0) replaceProjects(draft, targetIds);
+}
+
+/** True when the user has neither started the task nor edited it since its recurrence was last edited. */
+function isUnedited(task: Task, recurrence: Recurrence): boolean {
+  return task.status === 'not_started' && task.updatedAt <= recurrence.updatedAt;
+}
+
+/** Reconciles the occurrences of a recurrence that exists both locally and in the file. */
+function mergeOccurrences(draft: Draft, backup: Tables, local: Recurrence, occurrences: Occurrence[]): void {
+  const imported = backup.recurrences.get(local.id)!;
+  addSkippedIndexes(draft, local.id, [...local.skippedIndexes, ...imported.skippedIndexes]);
+  const merged = draft.get('recurrences', local.id);
+  const [newerTasks, older] =
+    imported.updatedAt > local.updatedAt ? [backup.tasks, local] : [draft.base.tasks, imported];
+
+  const skipped: Occurrence[] = [];
+  const outdated: Occurrence[] = [];
+  for (const task of occurrences) {
+    if (merged.skippedIndexes.includes(task.occurrenceIndex)) {
+      // A skip in the file does not discard an occurrence that was worked on locally.
+      if (!draft.base.tasks.has(task.id) || isUnedited(task, local)) skipped.push(task);
+    } else if (older.updatedAt < merged.updatedAt && !newerTasks.has(task.id) && isUnedited(task, older)) {
+      outdated.push(task);
+    }
+  }
+  removeTasks(draft, skipped);
+  applyRecurrence(draft, merged, outdated, true);
+}
+
+/** Matches records by id and keeps the newer updatedAt. A tie keeps the local record. Settings stay local. */
+export function mergeBackup(backup: UserData): Command {
+  return (draft) => {
+    for (const table of TABLE_NAMES) putNewerRecords(draft, backup, table);
+    uniteProjects(draft);
+
+    const allOccurrences = [...draft.data.tasks.values()].filter(isOccurrence);
+    for (const local of draft.base.recurrences.values()) {
+      if (!backup.recurrences.has(local.id)) continue;
+      const occurrences = allOccurrences.filter((task) => task.recurrenceId === local.id);
+      mergeOccurrences(draft, backup, local, occurrences);
+    }
+  };
+}
