@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { DateField } from '@/components/form/DateField';
+import { useField } from '@/components/form/useField';
+import { Chip } from '@/components/ui/Chip';
+import { Column, SplitRow, WrapRow } from '@/components/ui/Stack';
+import { Spacing } from '@/constants/theme';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useAppState } from '@/contexts/SessionContext';
+import { listDueDatePresets } from '@/domain/startDate';
+import { selectToday } from '@/store/selectors';
+
+export function DueFields(): ReactElement {
+  const { t } = useLocale();
+  const { value: dueDate, setValue: setDueDate } = useField<string>('dueDate');
+  const dueDatePresets = listDueDatePresets(useAppState(selectToday));
+  return (
+    <Column gap={Spacing.xs}>
+      <SplitRow>
+        <DateField name="dueDate" label={t('editor.dueDate')} />
+        <DateField
+          name="dueTime"
+          mode="time"
+          label={t('editor.dueTime')}
+          placeholder={t('editor.addTime')}
+          isOptional
+        />
+      </SplitRow>
+      <WrapRow gap={6}>
+        {dueDatePresets.map(({ key, date }) => (
+          <Chip
+            key={key}
+            label={t(`editor.preset.${key}`)}
+            isSelected={date === dueDate}
+            onPress={() => setDueDate(date)}
+          />
+        ))}
+      </WrapRow>
+    </Column>
+  );
+}

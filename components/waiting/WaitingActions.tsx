@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { WrapRow } from '@/components/ui/Stack';
+import { Spacing } from '@/constants/theme';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useOverlay } from '@/contexts/OverlayContext';
+import { useServices } from '@/contexts/ServicesContext';
+import type { WaitingItem } from '@/domain/records';
+import { useCommands } from '@/hooks/useCommands';
+import { useDeviceAction } from '@/hooks/useDeviceAction';
+import { markReceived, reopenWaitingItem } from '@/store/commands/waitingItems';
+
+import { FollowUpSheet } from './FollowUpSheet';
+import { formatFollowUpMessage } from './waitingText';
+
+interface WaitingActionsProps {
+  item: WaitingItem;
+  /** Called after each status action with whether it was committed. */
+  onResult?: (isCommitted: boolean) => void;
+}
+
+export function WaitingActions({ item, onResult }: WaitingActionsProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const { sharing } = useServices();
+  const { run } = useCommands();
+  const showOverlay = useOverlay();
+  const runDeviceAction = useDeviceAction();
+
+  const handleReopen = (): Promise<void> =>
+    run(reopenWaitingItem(item.id), { message: t('toast.waitingReopened'), isUndoable: true }).then(onResult);
+  const handleReceived = (): Promise<void> =>
+    run(markReceived(item.id), { message: t('toast.received'), isUndoable: true }).then(onResult);
+  const handleFollowUp = async (): Promise<void> => {
+    const isSaved = await showOverlay<boolean>((close) => (
+      <FollowUpSheet item={item} onSaved={() => close(true)} />
+    ));
+    if (isSaved) onResult?.(true);
+  };
+
+  if (item.status === 'received') {
+    return (
+      <Button
+        size="medium"
+        variant="secondary"
+        icon="undo"
+        label={t('action.reopen')}
+        onPress={handleReopen}
+      />
+    );
+  }
+  return (
+    <WrapRow style={styles.actions}>
+      <View style={styles.action}>
+        <Button
+          size="medium"
+          variant="secondary"
+          icon="reply"
+          label={t('waiting.followedUp')}
+          onPress={handleFollowUp}
+        />
+      </View>
+      <View style={styles.action}>
+        <Button
+          size="medium"
+          variant="success"
+          icon="check"
+          label={t('waiting.received')}
+          onPress={handleReceived}
+        />
+      </View>
+      <IconButton
+        icon="send"
+        color="accent"
+        label={t('waiting.sendMessage')}
+        onPress={() => runDeviceAction(() => sharing.shareText(formatFollowUpMessage(item, locale)))}
+      />
+    </WrapRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { rowGap: Spacing.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});
