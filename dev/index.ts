@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { takeLaunchOptions } from './preview/launchOptions';
+import { Preview } from './preview/Preview';
+import { createPreviewServices } from './preview/previewServices';
+
+const options = takeLaunchOptions();
+const services = createPreviewServices(options.system ?? {});
+
+registerRootComponent(() => createElement(Preview, { services, options }));
