@@ -16,6 +16,7 @@ import { formatEarlyStartReason } from '@/components/workload/workloadText';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useAppState } from '@/contexts/SessionContext';
 import type { CalendarDate } from '@/domain/calendarDate';
+import { truncateText } from '@/domain/text';
 import type { Allocation } from '@/domain/workload';
 import { findNextEarlyStart, findNextPlannedDate, getWorkloadDay } from '@/domain/workloadQueries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -32,7 +33,7 @@ function EarlyStartNotice({ fromDate }: { fromDate: CalendarDate }): ReactElemen
       tone="high"
       icon="warning-amber"
       title={locale.t('workload.startTaskOn', {
-        title: task.title,
+        title: truncateText(task.title),
         date: locale.formatDate(recommendedStartDate),
       })}
       message={formatEarlyStartReason(task, competingTask, locale)}

@@ -13,13 +13,17 @@ export const FontFamily = { regular: 'Pretendard-Regular', bold: 'Pretendard-Bol
 /** maxScale caps the product of the text-size setting and the system font scale. */
 export const Typography = {
   screenTitle: { size: 28, lineHeight: 34, family: FontFamily.bold, maxScale: 1.4 },
-  sheetTitle: { size: 20, lineHeight: 26, family: FontFamily.bold, maxScale: 1.5 },
-  heading: { size: 17, lineHeight: 23, family: FontFamily.bold, maxScale: 1.8 },
-  title: { size: 15, lineHeight: 20, family: FontFamily.bold, maxScale: 2.3 },
-  body: { size: 15, lineHeight: 22, family: FontFamily.regular, maxScale: 2.3 },
-  caption: { size: 13, lineHeight: 18, family: FontFamily.regular, maxScale: 2.3 },
-  captionBold: { size: 13, lineHeight: 18, family: FontFamily.bold, maxScale: 2.3 },
-  label: { size: 12, lineHeight: 16, family: FontFamily.bold, maxScale: 2.3 },
+  sheetTitle: { size: 20, lineHeight: 26, family: FontFamily.bold, maxScale: 1.65 },
+  heading: { size: 17, lineHeight: 23, family: FontFamily.bold, maxScale: 1.85 },
+  title: { size: 15, lineHeight: 20, family: FontFamily.bold, maxScale: 2 },
+  body: { size: 15, lineHeight: 22, family: FontFamily.regular, maxScale: 2 },
+  caption: { size: 13, lineHeight: 18, family: FontFamily.regular, maxScale: 2 },
+  captionBold: { size: 13, lineHeight: 18, family: FontFamily.bold, maxScale: 2 },
+  label: { size: 12, lineHeight: 16, family: FontFamily.bold, maxScale: 2 },
+  /** Text in bars that do not scroll, which must leave room for the content. */
+  button: { size: 15, lineHeight: 20, family: FontFamily.bold, maxScale: 1.5 },
+  subtitle: { size: 13, lineHeight: 18, family: FontFamily.regular, maxScale: 1.5 },
+  overline: { size: 13, lineHeight: 18, family: FontFamily.bold, maxScale: 1.5 },
   /** Text in cells of fixed width: tab labels, chart axes, badges. */
   cell: { size: 12, lineHeight: 16, family: FontFamily.bold, maxScale: 1.2 },
 } as const;

@@ -8,4 +8,7 @@ import { createPreviewServices } from './preview/previewServices';
 const options = takeLaunchOptions();
 const services = createPreviewServices(options.system ?? {});
 
+// Breaks Korean lines between words, as lineBreakStrategyIOS does on an iPhone.
+document.body.style.wordBreak = 'keep-all';
+
 registerRootComponent(() => createElement(Preview, { services, options }));

@@ -47,7 +47,11 @@ export function listMissingOccurrences(
   const skippedIndexes = new Set(recurrence.skippedIndexes);
   const isUpcoming = (task: Task | undefined): boolean => !!task && isOpen(task) && task.startBy > today;
   const missing: Occurrence[] = [];
-  let hasUpcoming = isUpcoming(tasksById.get(getOccurrenceId(recurrence.id, recurrence.anchorIndex)));
+
+  // After a frequency change, the occurrence that is due on anchorDate precedes a run of skipped indexes.
+  let lastEarlierIndex = recurrence.anchorIndex;
+  while (skippedIndexes.has(lastEarlierIndex)) lastEarlierIndex--;
+  let hasUpcoming = isUpcoming(tasksById.get(getOccurrenceId(recurrence.id, lastEarlierIndex)));
 
   for (let index = recurrence.anchorIndex + 1; ; index++) {
     const dueDate = getOccurrenceDueDate(recurrence, index);

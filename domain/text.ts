@@ -4,6 +4,8 @@ const PLAIN_TEXT = /^[\t\n\r -~가-힣]*$/;
 const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/gu;
 const COMBINING_ACCENT = /[\u0300-\u036F]/g;
 
+const MAX_INLINE_LENGTH = 36;
+
 const nameCollator = new Intl.Collator('ko', { numeric: true });
 
 /** Returns NFC text that SQLite stores unchanged: iOS truncates at NUL, and UTF-8 has no unpaired surrogates. */
@@ -14,6 +16,15 @@ export function normalizeText(text: string): string {
 
 export function hasAtMostCodePoints(text: string, maxCount: number): boolean {
   return text.length <= maxCount || (text.length <= 2 * maxCount && [...text].length <= maxCount);
+}
+
+/** Shortens a user's text for use inside a sentence or a secondary line. */
+export function truncateText(text: string): string {
+  if (hasAtMostCodePoints(text, MAX_INLINE_LENGTH)) return text;
+  return `${[...text]
+    .slice(0, MAX_INLINE_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
 }
 
 /** Removes case and accent differences. Hangul stays in composed syllables. */

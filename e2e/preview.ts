@@ -99,5 +99,5 @@ export async function exportFile(page: Page, buttonName: string): Promise<Buffer
 
 /** Waits longer than any of the app's transitions. */
 export async function waitForAnimations(page: Page): Promise<void> {
-  await page.waitForTimeout(450);
+  await page.waitForTimeout(600);
 }

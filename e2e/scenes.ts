@@ -11,7 +11,6 @@ import {
   exportFile,
   getButton,
   getField,
-  getRow,
   importFile,
   launchApp,
   openTab,
@@ -29,7 +28,7 @@ export interface Scene {
 
 const EMPTY: LaunchOptions = { data: 'empty' };
 const SAMPLE: LaunchOptions = { data: 'sample', system: { permission: 'granted' } };
-const OVERFULL: LaunchOptions = { data: { taskCount: 400, profile: 'overfull' } };
+const OVERFULL: LaunchOptions = { data: { taskCount: 400, profile: 'overfull', projectCount: 30 } };
 
 const GUIDE_TITLE = /Brand guide|브랜드 가이드/;
 

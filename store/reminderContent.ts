@@ -1,6 +1,7 @@
 import { addDays } from '@/domain/calendarDate';
 import { getReminderId, planReminders, type Reminder, type ReminderPlan } from '@/domain/reminders';
 import { SUMMARY_CAUSES, type Summary } from '@/domain/summaries';
+import { truncateText } from '@/domain/text';
 import { toInstant } from '@/domain/timeZone';
 import { createLocale, type Locale } from '@/locales/locale';
 
@@ -24,7 +25,8 @@ export interface ReminderRequest {
 function formatSummary(summary: Summary, { t }: Locale): string {
   return SUMMARY_CAUSES.flatMap((cause) => {
     if (!summary[cause]) return [];
-    const { firstTitle: title, recordCount } = summary[cause];
+    const { firstTitle, recordCount } = summary[cause];
+    const title = truncateText(firstTitle);
     const titles = recordCount > 1 ? t('common.andMore', { title, count: recordCount - 1 }) : title;
     return `${t(`reminder.summaryCause.${cause}`)}: ${titles}`;
   }).join('\n');

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -62,6 +63,8 @@ export function FormSheet<Input extends FieldValues, Output>(
       if (isConfirmed) close();
     });
   const requestClose = isDirty && isOpen ? confirmDiscard : undefined;
+  // The screen under the sheet can be removed by a back swipe or a tapped reminder.
+  usePreventRemove(requestClose !== undefined, confirmDiscard);
 
   const footer = (
     <>
@@ -78,7 +81,7 @@ export function FormSheet<Input extends FieldValues, Output>(
 
   return (
     <FormProvider {...form}>
-      <Sheet title={title} footer={footer} onRequestClose={requestClose}>
+      <Sheet title={title} footer={footer} onRequestClose={requestClose} isFullHeight={summary !== undefined}>
         {children}
       </Sheet>
     </FormProvider>

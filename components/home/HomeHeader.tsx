@@ -22,7 +22,7 @@ export function HomeHeader(): ReactElement {
   return (
     <Row>
       <Column fill>
-        <AppText preset="captionBold" color="subtext">
+        <AppText preset="overline" color="subtext">
           {formatDate(today, isCompact ? 'standard' : 'full')}
         </AppText>
         <ScreenTitle title={t('common.today')} />

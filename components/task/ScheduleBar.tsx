@@ -49,7 +49,6 @@ function DayCells({ days, today }: DaysProps): ReactElement {
 /** For a schedule too long for day cells: one segment per kind, as wide as its share of the days. */
 function ProportionalSegments({ days, today }: DaysProps): ReactElement {
   const styles = useStyles();
-  const { formatDate } = useLocale();
   const todayIndex = today < days[0]!.date ? -1 : days.findIndex((day) => day.date >= today);
 
   return (
@@ -61,11 +60,6 @@ function ProportionalSegments({ days, today }: DaysProps): ReactElement {
         const todayFraction = (todayIndex - firstIndex + 0.5) / dayCount;
         return (
           <View key={kind} style={[styles.segment, { flex: dayCount }]}>
-            {kind === 'work' && (
-              <AppText preset="cell" color="subtext" numberOfLines={1} style={styles.segmentDate}>
-                {formatDate(days[0]!.date, 'short')}
-              </AppText>
-            )}
             <ScheduleCell kind={kind} style={styles.cell} />
             {todayFraction > 0 && todayFraction < 1 && (
               <View style={[styles.todayMarker, { left: `${todayFraction * 100}%` }]} />
@@ -141,8 +135,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: 2,
     backgroundColor: colors.marker,
   },
-  segment: { minWidth: 18, paddingTop: 20 },
-  segmentDate: { position: 'absolute', top: 0, width: 160 },
+  segment: { minWidth: 18 },
   dueCell: { width: 34 },
   todayMarker: {
     position: 'absolute',

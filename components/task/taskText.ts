@@ -48,5 +48,6 @@ export function formatStart(task: Task, now: LocalDateTime, { t, formatDate }: L
 
 export function formatRelativeDays(dayCount: number, { t }: Locale): string {
   if (dayCount === 0) return t('common.today');
+  if (Math.abs(dayCount) === 1) return t(dayCount > 0 ? 'common.tomorrow' : 'common.yesterday');
   return dayCount > 0 ? t('common.inDays', { count: dayCount }) : t('common.daysAgo', { count: -dayCount });
 }

@@ -16,6 +16,7 @@ import { describeOutlook } from '@/components/workload/workloadText';
 import { Spacing } from '@/constants/theme';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useAppState } from '@/contexts/SessionContext';
+import { useTheme } from '@/contexts/ThemeContext';
 import type { Task } from '@/domain/records';
 import { listTaskRisks } from '@/domain/risk';
 import { isOpen } from '@/domain/task';
@@ -59,18 +60,26 @@ function TaskHeading({ task }: { task: Task }): ReactElement {
 
 function ScheduleCard({ task }: { task: Task }): ReactElement {
   const { t, formatDate, formatTime, formatHours } = useLocale();
-  const renderValue = (label: string, value: string): ReactElement => (
-    <Column accessible gap={2} style={styles.value}>
+  const { isCompact } = useTheme();
+  const renderValue = (label: string, lines: (string | null)[], isTrailing = false): ReactElement => (
+    <Column accessible gap={2} style={[styles.value, isTrailing && !isCompact && styles.trailing]}>
       <Eyebrow text={label} />
-      <AppText preset="heading">{value}</AppText>
+      {lines.filter(Boolean).map((line) => (
+        <AppText key={line} preset="heading">
+          {line}
+        </AppText>
+      ))}
     </Column>
   );
-  const dueTime = task.dueTime ? `\n${formatTime(task.dueTime)}` : '';
   return (
     <Card>
       <WrapRow style={styles.values}>
-        {renderValue(t('schedule.startBy'), formatDate(task.startBy))}
-        {renderValue(t('schedule.due'), formatDate(task.dueDate) + dueTime)}
+        {renderValue(t('schedule.startBy'), [formatDate(task.startBy)])}
+        {renderValue(
+          t('schedule.due'),
+          [formatDate(task.dueDate), task.dueTime && formatTime(task.dueTime)],
+          true,
+        )}
       </WrapRow>
       <ScheduleBar {...task} effortLabel={t('schedule.effort', { hours: formatHours(task.effortHours) })} />
     </Card>
@@ -110,5 +119,6 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between', rowGap: Spacing.xs },
   values: { justifyContent: 'space-between', alignItems: 'flex-start', rowGap: Spacing.sm },
   value: { maxWidth: '100%' },
+  trailing: { alignItems: 'flex-end' },
   notes: { gap: Spacing.xs },
 });

@@ -7,6 +7,7 @@ import { Column, SplitRow, WrapRow } from '@/components/ui/Stack';
 import { Spacing } from '@/constants/theme';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useAppState } from '@/contexts/SessionContext';
+import { useTheme } from '@/contexts/ThemeContext';
 import { listDueDatePresets } from '@/domain/startDate';
 import { selectToday } from '@/store/selectors';
 
@@ -14,18 +15,29 @@ export function DueFields(): ReactElement {
   const { t } = useLocale();
   const { value: dueDate, setValue: setDueDate } = useField<string>('dueDate');
   const dueDatePresets = listDueDatePresets(useAppState(selectToday));
+  const { isCompact } = useTheme();
+
+  const dateField = <DateField name="dueDate" label={t('editor.dueDate')} />;
+  const timeField = (
+    <DateField
+      name="dueTime"
+      mode="time"
+      label={t('editor.dueTime')}
+      placeholder={t('editor.addTime')}
+      isOptional
+    />
+  );
+
   return (
     <Column gap={Spacing.xs}>
-      <SplitRow>
-        <DateField name="dueDate" label={t('editor.dueDate')} />
-        <DateField
-          name="dueTime"
-          mode="time"
-          label={t('editor.dueTime')}
-          placeholder={t('editor.addTime')}
-          isOptional
-        />
-      </SplitRow>
+      {isCompact ? (
+        dateField
+      ) : (
+        <SplitRow>
+          {dateField}
+          {timeField}
+        </SplitRow>
+      )}
       <WrapRow gap={6}>
         {dueDatePresets.map(({ key, date }) => (
           <Chip
@@ -36,6 +48,7 @@ export function DueFields(): ReactElement {
           />
         ))}
       </WrapRow>
+      {isCompact && timeField}
     </Column>
   );
 }

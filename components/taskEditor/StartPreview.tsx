@@ -72,11 +72,10 @@ function OneLinePreview({ baseTask }: PreviewProps): ReactElement {
   const hasPassed = !!task && task.startBy < today;
   return (
     <WrapRow aria-live="polite" style={[styles.card, styles.spread, styles.oneLine]}>
-      <Eyebrow
-        text={t(hasPassed ? 'editor.startPassedShort' : 'schedule.startBy')}
-        color={hasPassed ? 'critical' : 'accent'}
-      />
-      <AppText preset="title">{task ? formatDate(task.startBy) : '–'}</AppText>
+      <AppText preset="overline" color={hasPassed ? 'critical' : 'accent'}>
+        {t(hasPassed ? 'editor.startPassedShort' : 'schedule.startBy')}
+      </AppText>
+      <AppText preset="button">{task ? formatDate(task.startBy) : '–'}</AppText>
     </WrapRow>
   );
 }

@@ -18,7 +18,7 @@ export function BackBar({ children }: { children?: ReactNode }): ReactElement {
     <Row style={styles.bar}>
       <Touchable aria-label={t('common.back')} onPress={() => navigation.goBack()} style={styles.button}>
         <Icon name="chevron-left" size={24} color="subtext" />
-        <AppText preset="title" color="subtext">
+        <AppText preset="button" color="subtext">
           {t('common.back')}
         </AppText>
       </Touchable>

@@ -39,7 +39,7 @@ export function Button(props: ButtonProps): ReactElement {
     <Touchable aria-label={accessibilityLabel ?? label} onPress={onPress} style={styles.target}>
       <View style={[styles.button, styles[size], { backgroundColor: colors[background], borderColor }]}>
         {icon && <Icon name={icon} size={size === 'large' ? 20 : 17} color={foreground} />}
-        <AppText preset={size === 'pill' ? 'captionBold' : 'title'} color={foreground} style={styles.label}>
+        <AppText preset={size === 'pill' ? 'overline' : 'button'} color={foreground} style={styles.label}>
           {label}
         </AppText>
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Spacing, type Tone } from '@/constants/theme';
+import { createStyles } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -27,6 +27,7 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
   return (
     <Column gap={Spacing.md} style={styles.state}>
       {icon ? <IconBadge icon={icon} tone={tone} size={64} /> : illustration}
@@ -43,7 +44,11 @@ export function EmptyState({
   );
 }
 
-const styles = StyleSheet.create({
-  state: { alignItems: 'center', paddingVertical: Spacing.xxl, paddingHorizontal: Spacing.md },
+const useStyles = createStyles(({ isCompact }) => ({
+  state: {
+    alignItems: 'center',
+    paddingVertical: isCompact ? Spacing.md : Spacing.xxl,
+    paddingHorizontal: isCompact ? 0 : Spacing.md,
+  },
   text: { maxWidth: 320, textAlign: 'center' },
-});
+}));

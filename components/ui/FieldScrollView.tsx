@@ -62,6 +62,6 @@ export function FieldScrollView({ children }: { children: ReactNode }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 1 },
+  scroll: { flexGrow: 1, flexShrink: 1 },
   content: { gap: Spacing.ms, paddingHorizontal: Spacing.md, paddingBottom: Spacing.sm },
 });

@@ -13,7 +13,7 @@ export function ScreenTitle({ title, subtitle }: { title: string; subtitle?: str
         {title}
       </AppText>
       {subtitle && (
-        <AppText preset="caption" color="subtext">
+        <AppText preset="subtitle" color="subtext">
           {subtitle}
         </AppText>
       )}
@@ -32,7 +32,7 @@ export function SectionHeader({ title, detail, leading }: SectionHeaderProps): R
   return (
     <Row style={styles.section}>
       {leading}
-      <AppText role="heading" preset="title" numberOfLines={2} style={styles.sectionTitle}>
+      <AppText role="heading" preset="title" numberOfLines={3} style={styles.sectionTitle}>
         {title}
       </AppText>
       {detail !== undefined && (

@@ -12,11 +12,11 @@ interface InfoRowProps {
   caption?: string;
 }
 
-/** A read-only row of a list. */
+/** A read-only row of a list. It takes keyboard focus, so that a list of only these rows can be scrolled. */
 export function InfoRow({ label, value, caption }: InfoRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Column accessible style={styles.row}>
+    <Column accessible tabIndex={0} style={styles.row}>
       <WrapRow style={styles.line}>
         <AppText style={styles.label}>{label}</AppText>
         <AppText preset="caption" color="subtext">

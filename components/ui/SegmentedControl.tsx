@@ -30,7 +30,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText preset="captionBold" color={isSelected ? 'text' : 'subtext'}>
+              <AppText preset="overline" color={isSelected ? 'text' : 'subtext'}>
                 {option.label}
               </AppText>
             </View>

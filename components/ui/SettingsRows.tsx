@@ -2,7 +2,7 @@ import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PALETTES, Spacing, type Tone } from '@/constants/theme';
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
 import { CARD_RADIUS, getSurfaceStyle } from './Card';
@@ -37,7 +37,13 @@ export function SettingsGroup({ title, children }: { title?: string; children: R
   );
 }
 
-function RowLabel({ icon, label, caption, tone }: RowLabelProps): ReactElement {
+function RowLabel({
+  icon,
+  label,
+  caption,
+  tone,
+  children,
+}: RowLabelProps & { children?: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <Row gap={Spacing.ms} style={styles.label}>
@@ -49,6 +55,7 @@ function RowLabel({ icon, label, caption, tone }: RowLabelProps): ReactElement {
             {caption}
           </AppText>
         )}
+        {children}
       </Column>
     </Row>
   );
@@ -61,7 +68,7 @@ export function ControlRow({
 }: RowLabelProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.wrap]}>
       <RowLabel {...labelProps} />
       <View style={styles.control}>{children}</View>
     </View>
@@ -82,14 +89,14 @@ export function LinkRow({
   ...labelProps
 }: LinkRowProps): ReactElement {
   const styles = useStyles();
+  const { isCompact } = useTheme();
   const isText = typeof value === 'string' || typeof value === 'number';
+  const valueNode = isText ? <AppText color="subtext">{value}</AppText> : value;
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <RowLabel {...labelProps} />
-      <Row gap={6} style={styles.trailing}>
-        {isText ? <AppText color="subtext">{value}</AppText> : value}
-        {trailingIcon && <Icon name={trailingIcon} color="subtext" />}
-      </Row>
+      <RowLabel {...labelProps}>{isCompact && <View style={styles.stackedValue}>{valueNode}</View>}</RowLabel>
+      {!isCompact && valueNode}
+      {trailingIcon && <Icon name={trailingIcon} color="subtext" />}
     </Touchable>
   );
 }
@@ -104,7 +111,7 @@ export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps): Re
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)} style={styles.row}>
       <RowLabel {...labelProps} />
-      <View style={[styles.trailing, styles.track, isOn && styles.trackOn]}>
+      <View style={[styles.track, isOn && styles.trackOn]}>
         <View style={[styles.thumb, isOn && styles.thumbOn]} />
       </View>
     </Touchable>
@@ -117,15 +124,14 @@ const useStyles = createStyles((theme) => ({
   row: {
     minHeight: 56,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     gap: Spacing.sm,
     paddingVertical: 6,
   },
-  label: { flexGrow: 100, flexShrink: 1, flexBasis: 44 + 84 * theme.textScale },
+  label: { flexGrow: 100, flexShrink: 1, flexBasis: 44 + 84 * theme.textScale, marginRight: Spacing.xs },
+  wrap: { flexWrap: 'wrap', alignContent: 'center' },
+  stackedValue: { alignItems: 'flex-start' },
   control: { flexGrow: 1, maxWidth: '100%' },
-  trailing: { marginLeft: 'auto' },
   track: { width: 48, height: 28, padding: 3, borderRadius: 14, backgroundColor: theme.colors.marker },
   trackOn: { alignItems: 'flex-end', backgroundColor: theme.colors.accent },
   thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: PALETTES.light.surface },

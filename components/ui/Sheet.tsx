@@ -30,16 +30,13 @@ interface SheetProps {
   onRequestClose?: () => void;
   /** The content is a virtualised list: the sheet takes the full height and does not scroll it. */
   hasList?: boolean;
+  /** Keeps the content still when the footer changes height. */
+  isFullHeight?: boolean;
   children?: ReactNode;
 }
 
-export function Sheet({
-  title,
-  footer,
-  onRequestClose,
-  hasList = false,
-  children,
-}: SheetProps): ReactElement {
+export function Sheet(props: SheetProps): ReactElement {
+  const { title, footer, onRequestClose, hasList = false, isFullHeight = hasList, children } = props;
   const styles = useStyles();
   const { t } = useLocale();
   const { textScale } = useTheme();
@@ -90,7 +87,7 @@ export function Sheet({
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View
           onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
-          style={[styles.frame, { paddingTop: insets.top + Spacing.sm }]}
+          style={[styles.frame, { paddingTop: insets.top + (isShort ? Spacing.xs : Spacing.lg) }]}
         >
           <Animated.View
             role="dialog"
@@ -99,7 +96,7 @@ export function Sheet({
             onAccessibilityEscape={requestClose}
             style={[
               styles.sheet,
-              hasList && styles.fill,
+              isFullHeight && styles.fill,
               { paddingBottom: insets.bottom + Spacing.ms },
               slideStyle,
             ]}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -30,6 +30,8 @@ export function SwipeableRow({ actions, isOpen, onOpenChange, children }: Swipea
   const styles = useStyles();
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // An action remounts the row closed: the list may recycle it for another item before a spring could finish.
+  const [actionCount, setActionCount] = useState(0);
 
   useEffect(() => {
     const swipeable = swipeableRef.current;
@@ -41,7 +43,7 @@ export function SwipeableRow({ actions, isOpen, onOpenChange, children }: Swipea
       key={label}
       aria-label={label}
       onPress={() => {
-        swipeableRef.current?.reset();
+        setActionCount(actionCount + 1);
         onOpenChange(false);
         onPress();
       }}
@@ -56,6 +58,7 @@ export function SwipeableRow({ actions, isOpen, onOpenChange, children }: Swipea
 
   return (
     <ReanimatedSwipeable
+      key={actionCount}
       ref={swipeableRef}
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}

@@ -35,12 +35,12 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   return (
     <View style={[styles.frame, { bottom: bottom + BOTTOM_OFFSET }]}>
       <Animated.View style={[styles.toast, entranceStyle]}>
-        <AppText role="status" preset="captionBold" color="background" style={styles.message}>
+        <AppText role="status" preset="overline" color="background" style={styles.message}>
           {toast.message}
         </AppText>
         {toast.onUndo && (
           <Touchable onPress={handleUndo} style={styles.action}>
-            <AppText preset="title" color="inverseAccent">
+            <AppText preset="button" color="inverseAccent">
               {t('common.undo')}
             </AppText>
           </Touchable>

@@ -8,6 +8,7 @@ import { Spacing } from '@/constants/theme';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
 import type { WaitingItem } from '@/domain/records';
 import { useCommands } from '@/hooks/useCommands';
 import { useDeviceAction } from '@/hooks/useDeviceAction';
@@ -26,10 +27,13 @@ export function WaitingActions({ item, onResult }: WaitingActionsProps): ReactEl
   const locale = useLocale();
   const { t } = locale;
   const { sharing } = useServices();
+  const { isCompact } = useTheme();
   const { run } = useCommands();
   const showOverlay = useOverlay();
   const runDeviceAction = useDeviceAction();
 
+  const shareMessage = (): void =>
+    runDeviceAction(() => sharing.shareText(formatFollowUpMessage(item, locale)));
   const handleReopen = (): Promise<void> =>
     run(reopenWaitingItem(item.id), { message: t('toast.waitingReopened'), isUndoable: true }).then(onResult);
   const handleReceived = (): Promise<void> =>
@@ -72,12 +76,19 @@ export function WaitingActions({ item, onResult }: WaitingActionsProps): ReactEl
           onPress={handleReceived}
         />
       </View>
-      <IconButton
-        icon="send"
-        color="accent"
-        label={t('waiting.sendMessage')}
-        onPress={() => runDeviceAction(() => sharing.shareText(formatFollowUpMessage(item, locale)))}
-      />
+      {isCompact ? (
+        <View style={styles.action}>
+          <Button
+            size="medium"
+            variant="tinted"
+            icon="send"
+            label={t('waiting.sendMessage')}
+            onPress={shareMessage}
+          />
+        </View>
+      ) : (
+        <IconButton icon="send" color="accent" label={t('waiting.sendMessage')} onPress={shareMessage} />
+      )}
     </WrapRow>
   );
 }

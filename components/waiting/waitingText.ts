@@ -3,6 +3,7 @@ import type { BadgeProps } from '@/components/ui/Badge';
 import { countDays, type CalendarDate } from '@/domain/calendarDate';
 import type { WaitingItem } from '@/domain/records';
 import { getWaitingRisk } from '@/domain/risk';
+import { truncateText } from '@/domain/text';
 import type { Locale } from '@/locales/locale';
 
 export function getWaitingBadge(item: WaitingItem, today: CalendarDate, locale: Locale): BadgeProps {
@@ -15,7 +16,7 @@ export function getWaitingBadge(item: WaitingItem, today: CalendarDate, locale: 
 
 export function formatExpected({ waitingOn, expectedDate }: WaitingItem, { t, formatDate }: Locale): string {
   const expected = t('waiting.expected', { date: formatDate(expectedDate, 'short') });
-  return [waitingOn, expected].filter(Boolean).join(' · ');
+  return [truncateText(waitingOn), expected].filter(Boolean).join(' · ');
 }
 
 export function formatHistory({ sentDate, followUpCount }: WaitingItem, { t, formatDate }: Locale): string {

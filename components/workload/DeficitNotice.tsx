@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useAppState } from '@/contexts/SessionContext';
+import { truncateText } from '@/domain/text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { selectDeficits, selectPlan } from '@/store/selectors';
 
@@ -19,7 +20,7 @@ export function DeficitNotice(): ReactElement | null {
   const last = deficits.at(-1);
   if (!first || !last) return null;
 
-  const { title } = entries[first.entryCount - 1]!.task;
+  const title = truncateText(entries[first.entryCount - 1]!.task.title);
   const titles = first.entryCount > 1 ? t('common.andMore', { title, count: first.entryCount - 1 }) : title;
   const total =
     last !== first &&

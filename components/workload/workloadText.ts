@@ -1,5 +1,6 @@
 import type { NoticeProps } from '@/components/ui/Notice';
 import type { Task } from '@/domain/records';
+import { truncateText } from '@/domain/text';
 import type { Deficit, EarlyStart, TaskOutlook } from '@/domain/workloadQueries';
 import type { Locale } from '@/locales/locale';
 
@@ -12,7 +13,7 @@ export function formatDeficit({ deficitHours, dueDate, hasUsableDay }: Deficit, 
 export function formatEarlyStartReason(task: Task, competingTask: Task | undefined, locale: Locale): string {
   const date = locale.formatDate(task.startBy, 'short');
   if (!competingTask) return locale.t('workload.earlyReasonGeneral', { date });
-  return locale.t('workload.earlyReason', { date, title: competingTask.title });
+  return locale.t('workload.earlyReason', { date, title: truncateText(competingTask.title) });
 }
 
 function describeEarlyStart(

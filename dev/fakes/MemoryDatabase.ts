@@ -7,7 +7,7 @@ const sqlJs = initSqlJs();
 export class MemoryDatabase implements DatabaseFile {
   /** Called before each statement. A test throws from it to simulate a failure. */
   beforeStatement: (source: string) => void = () => undefined;
-  readonly archivedFiles: Uint8Array[] = [];
+  archiveCount = 0;
 
   private initialBytes: Uint8Array | undefined;
   private database: Database | undefined;
@@ -42,13 +42,8 @@ export class MemoryDatabase implements DatabaseFile {
   }
 
   async archive(): Promise<void> {
-    this.archivedFiles.push(await this.exportBytes());
+    this.archiveCount++;
     this.dispose();
-  }
-
-  /** Returns the database file. sql.js reopens its connection for this, which resets the PRAGMAs. */
-  async exportBytes(): Promise<Uint8Array> {
-    return (await this.getDatabase()).export();
   }
 
   /** Frees the WebAssembly memory and discards the content. */

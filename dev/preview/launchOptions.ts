@@ -10,7 +10,7 @@ import { addSampleData } from '../sample/sampleData';
 /** Passed as JSON in the `launch` query parameter, by the dev controls and the browser tests. */
 export interface LaunchOptions {
   /** Replaces all data. */
-  data?: 'empty' | 'sample' | { taskCount: number; profile: DataProfile };
+  data?: 'empty' | 'sample' | { taskCount: number; profile: DataProfile; projectCount?: number };
   /** Applied together with `data`. */
   settings?: Partial<Settings>;
   system?: { permission?: PermissionStatus; isConnected?: boolean; fontScale?: number };
@@ -39,7 +39,7 @@ export async function prepareDatabase(services: Services, options: LaunchOptions
       replaceWithBackup(createEmptyDataset(draft.data.settings.language))(draft);
       draft.updateSettings(settings ?? {});
       if (data === 'sample') addSampleData(draft.data.settings.language)(draft);
-      else if (data !== 'empty') addGeneratedData(data.taskCount, data.profile)(draft);
+      else if (data !== 'empty') addGeneratedData(data.taskCount, data.profile, data.projectCount)(draft);
     });
     await store.close();
   }

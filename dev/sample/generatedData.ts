@@ -18,9 +18,9 @@ const MIXED_WORDS = [
 ];
 
 /**
- * plain: 30 % open tasks in 20 projects, five-word titles, nothing else.
+ * plain: 30 % open tasks, five-word titles, nothing else.
  * detailed: also Korean text, notes, progress, checkpoints and waiting items.
- * overfull: like detailed, with 30 projects and every text and plan at its limit.
+ * overfull: like detailed, with every text and plan at its limit.
  */
 export type DataProfile = 'plain' | 'detailed' | 'overfull';
 
@@ -33,8 +33,8 @@ function createRandomInteger(seed: number): (min: number, max: number) => number
   };
 }
 
-export function addGeneratedData(taskCount: number, profile: DataProfile, seed = 1): Command {
-  const getInteger = createRandomInteger(seed);
+export function addGeneratedData(taskCount: number, profile: DataProfile, projectCount = 20): Command {
+  const getInteger = createRandomInteger(taskCount);
   const words = profile === 'plain' ? ENGLISH_WORDS : MIXED_WORDS;
   const createText = (wordCount: number): string =>
     Array.from({ length: wordCount }, () => words[getInteger(0, words.length - 1)]).join(' ');
@@ -45,7 +45,7 @@ export function addGeneratedData(taskCount: number, profile: DataProfile, seed =
     const { today, timestamp, createId } = draft.context;
     const calendar = draft.createCalendar();
     const colors = Object.values(PROJECT_COLORS);
-    const projectIds = Array.from({ length: profile === 'overfull' ? 30 : 20 }, createId);
+    const projectIds = Array.from({ length: projectCount }, createId);
     projectIds.forEach((projectId, index) => {
       const name = fillToLimit(`project${index}`, LIMITS.projectNameLength);
       saveProject(projectId, { name, color: colors[index % colors.length]! })(draft);

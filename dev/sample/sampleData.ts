@@ -100,7 +100,7 @@ export function addSampleData(language: Language): Command {
     addSampleTask('report', 'university', 0, 6, { bufferDays: 2 });
     addSampleTask('visa', 'personal', -1, 2, { bufferDays: 2 });
     addSampleTask('guide', 'client', -2, 24, { bufferDays: 2, notes: getText('guideNotes') });
-    addSampleTask('thesis', 'university', -3, 40, { bufferDays: 8 });
+    addSampleTask('thesis', 'university', -6, 60, { bufferDays: 6 });
     addSampleTask('talk', 'client', 10, 10);
     addSampleTask('invoice', 'client', 17, 1, { frequency: 'monthly' });
     addSampleTask('tax', 'personal', -8, 3);
@@ -117,8 +117,8 @@ export function addSampleData(language: Language): Command {
           'single',
         ),
       );
-    addCheckpoint('thesis', 'review', -1, 60);
-    apply(reviewCheckpoint([...draft.data.checkpoints.keys()].at(-1)!, 50));
+    addCheckpoint('thesis', 'review', -1, 80);
+    apply(reviewCheckpoint([...draft.data.checkpoints.keys()].at(-1)!, 70));
     addCheckpoint('guide', 'logo', 0, 25);
     addCheckpoint('guide', 'type', 2, 50);
     addCheckpoint('guide', 'templates', 4, 75);

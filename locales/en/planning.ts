@@ -12,7 +12,7 @@ export const planning = {
     },
     emptyTitle: 'Nothing to start today',
     emptyMessage: 'Add a due date and the effort. Startline works out the day you have to begin.',
-    emptyWithTasksMessage: 'You are on track. Your next start dates are below.',
+    emptyWithTasksMessage: 'Your next start dates are below.',
     todaysPlan: 'Today’s plan',
     ofHours: 'of {{hours}}',
     fullToday: 'Today is full',

@@ -119,7 +119,7 @@ export const tasks = {
     stop: 'Stop repeating',
     stopTitle: 'Stop repeating?',
     stopMessage: 'This one stays. Later ones that you have not started are removed.',
-    scopeTitle: 'This task repeats. Change which?',
+    scopeTitle: 'Change a repeating task',
     scopeSingle: 'This one',
     scopeFollowing: 'This and later ones',
   },

@@ -1,6 +1,7 @@
 export const waiting = {
   waiting: {
     subtitle: '{{count}} replies outstanding',
+    subtitle_zero: 'No replies outstanding',
     subtitle_one: '1 reply outstanding',
     filter: { waiting: 'Waiting', received: 'Received' },
     group: { overdue: 'Overdue', dueSoon: 'Due soon', later: 'Later', received: 'Received' },
@@ -31,7 +32,7 @@ export const waiting = {
     followedUp: 'Followed up',
     followUpTitle: 'When do you expect a reply now?',
     received: 'Received',
-    sendMessage: 'Send a follow-up message',
+    sendMessage: 'Send a follow-up',
     message:
       'Hello, I’m following up on “{{subject}}”, which I sent on {{date}}. Could you let me know when I might hear back? Thank you!',
     deleteTitle: 'Delete this waiting item?',

@@ -15,7 +15,7 @@ export const planning: Translation<typeof english> = {
     },
     emptyTitle: '오늘 시작할 일이 없어요',
     emptyMessage: '마감일과 소요 시간만 입력하면 언제 시작해야 하는지 알려 드려요.',
-    emptyWithTasksMessage: '잘하고 있어요. 다음 시작일은 아래에 있어요.',
+    emptyWithTasksMessage: '다음 시작일은 아래에서 확인하세요.',
     todaysPlan: '오늘의 계획',
     ofHours: '/ {{hours}}',
     fullToday: '오늘은 꽉 찼어요',

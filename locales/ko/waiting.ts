@@ -4,6 +4,7 @@ import type { Translation } from '../types';
 export const waiting: Translation<typeof english> = {
   waiting: {
     subtitle: '기다리는 회신 {{count}}건',
+    subtitle_zero: '기다리는 회신 없음',
     filter: { waiting: '대기 중', received: '회신 받음' },
     group: { overdue: '회신 지연', dueSoon: '곧 예정', later: '나중에', received: '회신 받음' },
     empty: {

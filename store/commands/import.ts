@@ -57,7 +57,8 @@ function mergeOccurrences(draft: Draft, backup: Tables, local: Recurrence, occur
   for (const task of occurrences) {
     if (merged.skippedIndexes.includes(task.occurrenceIndex)) {
       // A skip in the file does not discard an occurrence that was worked on locally.
-      if (!draft.base.tasks.has(task.id) || isUnedited(task, local)) skipped.push(task);
+      const isNewSkip = !local.skippedIndexes.includes(task.occurrenceIndex);
+      if (!draft.base.tasks.has(task.id) || (isNewSkip && isUnedited(task, local))) skipped.push(task);
     } else if (older.updatedAt < merged.updatedAt && !newerTasks.has(task.id) && isUnedited(task, older)) {
       outdated.push(task);
     }
