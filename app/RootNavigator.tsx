@@ -11,6 +11,7 @@ import { memo, useMemo, useState, type ReactElement } from 'react';
 import { ScreenLayout, SheetLayout } from '@/components/navigation/ScreenLayouts';
 import { TabBar } from '@/components/navigation/TabBar';
 import type { RootStackParamList, TabParamList } from '@/constants/routes';
+import { useAppState } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useReminderResponses } from '@/hooks/useReminderResponses';
 
@@ -79,7 +80,8 @@ export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const [canNavigate, setCanNavigate] = useState(false);
-  useReminderResponses(navigation, canNavigate);
+  const hasClosedTasks = useAppState((state) => state.hasClosedTasks);
+  useReminderResponses(navigation, canNavigate && hasClosedTasks);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;

@@ -193,8 +193,8 @@ test('Duplicate opens the editor filled in from a finished task', async () => {
   await tap('Duplicate');
   await tap('Save task');
   expect([...(await readDatabase(services)).tasks.values()]).toMatchObject([
-    { status: 'done' },
     { title: 'Report', notes: 'Ten pages', effortHours: 10, status: 'not_started' },
+    { status: 'done' },
   ]);
 });
 

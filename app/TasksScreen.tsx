@@ -1,4 +1,5 @@
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { AddTaskButton } from '@/components/task/AddTaskButton';
 import { SwipeableTaskRow } from '@/components/task/SwipeableTaskRow';
@@ -13,7 +14,7 @@ import { useLocale } from '@/contexts/LocaleContext';
 import { useAppState } from '@/contexts/SessionContext';
 import { groupBy } from '@/domain/collections';
 import type { Project, Task } from '@/domain/records';
-import { searchTasks } from '@/domain/search';
+import { createTaskSearch } from '@/domain/search';
 import { selectProjects, selectProjectsById } from '@/store/selectors';
 import { TASK_FILTERS, TASK_LIST_SELECTORS, type TaskFilter } from '@/store/taskListSelectors';
 
@@ -49,14 +50,16 @@ export function TasksScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [swipedTaskId, setSwipedTaskId] = useState<string | null>(null);
   const tasks = useAppState(TASK_LIST_SELECTORS[filter]);
+  const isLoaded = useAppState((state) => filter === 'open' || state.hasClosedTasks);
   const projects = useAppState(selectProjects);
   const projectsById = useAppState(selectProjectsById);
 
   // The typed character appears before the list is searched.
   const deferredQuery = useDeferredValue(query);
+  const searchTasks = useMemo(() => createTaskSearch(tasks, projectsById), [tasks, projectsById]);
   const items = useMemo(
-    () => groupByProject(searchTasks(tasks, projectsById, deferredQuery), projects),
-    [tasks, projects, projectsById, deferredQuery],
+    () => groupByProject(searchTasks(deferredQuery), projects),
+    [searchTasks, projects, deferredQuery],
   );
 
   const handleOpenChange = useCallback((taskId: string, isOpen: boolean) => {
@@ -123,7 +126,7 @@ export function TasksScreen(): ReactElement {
         getType={getType}
         renderItem={renderItem}
         header={header}
-        empty={empty}
+        empty={isLoaded ? empty : <ActivityIndicator aria-label={t('common.loading')} />}
       />
     </Screen>
   );

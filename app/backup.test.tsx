@@ -132,9 +132,9 @@ describe('when the database cannot be opened', () => {
     ]);
   });
 
-  test('Try again opens it once the cause is gone', async () => {
+  test.each([/PRAGMA/, /WHERE NOT status/])('after a failure of %s, Try again opens it', async (pattern) => {
     const services = createScreenServices();
-    failStatements(services, /PRAGMA/);
+    failStatements(services, pattern);
     await launchApp(services);
     services.database.beforeStatement = () => undefined;
     await tap('Try again');

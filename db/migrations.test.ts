@@ -7,7 +7,7 @@ import { createTestServices, getComparableData, TestPhone } from '@/test/TestPho
 
 import { listColumns } from './columns';
 import { migrateDatabase, MIGRATIONS, NewerSchemaError } from './migrations';
-import { readDataset } from './read';
+import { addClosedTasks, readLaunchData } from './read';
 
 const INITIAL_DATA = createEmptyDataset('ko');
 
@@ -22,7 +22,7 @@ test('there is one migration per schema version', () => {
 });
 
 test('a new database holds the initial data', async () => {
-  expect(await readDataset(await openMigrated())).toEqual(INITIAL_DATA);
+  expect(await readLaunchData(await openMigrated())).toEqual(INITIAL_DATA);
 });
 
 test('a failed migration leaves no table behind', async () => {
@@ -70,7 +70,8 @@ describe('the schema 1 fixtures', () => {
   });
 
   test('the database opens whole', async () => {
-    expect(await readDataset(await openFixture())).toMatchObject(expected);
+    const connection = await openFixture();
+    expect(await addClosedTasks(connection, await readLaunchData(connection))).toMatchObject(expected);
   });
 
   test('the backup imports whole', async () => {

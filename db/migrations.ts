@@ -29,7 +29,9 @@ export async function migrateDatabase(connection: SqlConnection, initialData: Da
   const schemaVersion = await readSchemaVersion(connection);
   if (schemaVersion > SCHEMA_VERSION) throw new NewerSchemaError(schemaVersion);
 
-  await connection.execAsync('PRAGMA journal_mode = WAL');
+  await connection.execAsync(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000',
+  );
   if (schemaVersion === SCHEMA_VERSION) return;
 
   await runInTransaction(connection, async () => {

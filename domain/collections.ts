@@ -16,6 +16,12 @@ export function groupBy<Key, Item>(items: Iterable<Item>, getKey: (item: Item) =
   return groups;
 }
 
+/** Returns the groups in key order. For many items that share few keys, such as dates, this beats a sort. */
+export function groupInKeyOrder<Item>(items: Iterable<Item>, getKey: (item: Item) => string): Item[][] {
+  const groups = groupBy(items, getKey);
+  return [...groups.keys()].sort().map((key) => groups.get(key)!);
+}
+
 export function indexById<Item extends { id: string }>(items: Iterable<Item>): Map<string, Item> {
   const itemsById = new Map<string, Item>();
   for (const item of items) itemsById.set(item.id, item);

@@ -1,6 +1,6 @@
 import type { CalendarDate } from './calendarDate';
 import type { CheckpointsByTask } from './checkpoints';
-import { compareStrings } from './collections';
+import { groupInKeyOrder } from './collections';
 import type { Checkpoint, Task, WaitingItem } from './records';
 
 const COMING_UP_COUNT = 3;
@@ -47,6 +47,6 @@ export function buildHomeSections(input: HomeInput): HomeSections {
       if (checkpoint.date === today) sections.checkpointsToday.push({ task, checkpoint });
     }
   }
-  sections.comingUp.sort((first, second) => compareStrings(first.startBy, second.startBy));
-  return { ...sections, comingUp: sections.comingUp.slice(0, COMING_UP_COUNT) };
+  const nearestGroups = groupInKeyOrder(sections.comingUp, (task) => task.startBy).slice(0, COMING_UP_COUNT);
+  return { ...sections, comingUp: nearestGroups.flat().slice(0, COMING_UP_COUNT) };
 }

@@ -1,8 +1,8 @@
 import type { CalendarDate, LocalDateTime } from './calendarDate';
 import type { CheckpointsByTask } from './checkpoints';
-import { compareStrings } from './collections';
+import { groupInKeyOrder } from './collections';
 import type { Task, WaitingItem } from './records';
-import { getWaitingRisk, listTaskRisks, type Risk, type RiskLevel } from './risk';
+import { getWaitingRisk, listTaskRisks, RISK_LEVELS, type Risk, type RiskLevel } from './risk';
 
 export type RadarItem = { key: string; risk: Risk; sortDate: CalendarDate; projectId: string | null } & (
   { type: 'task'; task: Task } | { type: 'waiting'; waitingItem: WaitingItem }
@@ -46,8 +46,7 @@ export function buildRadar({
       projectId: linkedTaskId === null ? null : (tasksById.get(linkedTaskId)?.projectId ?? null),
     });
   }
-  for (const items of Object.values(radar)) {
-    items.sort((first, second) => compareStrings(first.sortDate, second.sortDate));
-  }
+  for (const level of RISK_LEVELS)
+    radar[level] = groupInKeyOrder(radar[level], (item) => item.sortDate).flat();
   return radar;
 }

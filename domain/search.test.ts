@@ -1,13 +1,13 @@
 import { buildTask, TIMESTAMP } from '@/test/records';
 
-import { searchTasks } from './search';
+import { createTaskSearch } from './search';
 
 const PROJECTS = new Map([
   ['work', { id: 'work', name: '외주 Client', color: '#000000', createdAt: TIMESTAMP, updatedAt: TIMESTAMP }],
 ]);
 
 function isFound(query: string, overrides: object) {
-  return searchTasks([buildTask(overrides)], PROJECTS, query).length === 1;
+  return createTaskSearch([buildTask(overrides)], PROJECTS)(query).length === 1;
 }
 
 test.each([

@@ -11,7 +11,6 @@ const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g;
 const SYLLABLES_PER_INITIAL = 21 * 28;
 
 const syllablesByInitial = new Map<string, { syllable: string; jamo: string }[]>();
-const foldedTextByTask = new WeakMap<Task, string>();
 
 function listSyllables(initial: string): { syllable: string; jamo: string }[] {
   let syllables = syllablesByInitial.get(initial);
@@ -58,24 +57,19 @@ export function createMatcher(query: string): (foldedText: string) => boolean {
   return (foldedText) => patterns.every((pattern) => pattern.test(foldedText));
 }
 
-function getFoldedText(task: Task): string {
-  let foldedText = foldedTextByTask.get(task);
-  if (foldedText === undefined) {
-    foldedText = foldForSearch(`${task.title}\n${task.notes}\n`);
-    foldedTextByTask.set(task, foldedText);
-  }
-  return foldedText;
-}
-
-/** Searches title, notes and project name, and preserves the order of `tasks`. */
-export function searchTasks(
+/** Returns a function that searches title, notes and project name, and preserves the order of `tasks`. */
+export function createTaskSearch(
   tasks: readonly Task[],
   projects: ReadonlyMap<string, Project>,
-  query: string,
-): readonly Task[] {
-  if (!query.trim()) return tasks;
-  const isMatch = createMatcher(query);
-  const foldedNames = new Map<string | null, string>();
-  for (const project of projects.values()) foldedNames.set(project.id, foldForSearch(project.name));
-  return tasks.filter((task) => isMatch(getFoldedText(task) + (foldedNames.get(task.projectId) ?? '')));
+): (query: string) => readonly Task[] {
+  const foldTask = ({ title, notes, projectId }: Task): string =>
+    foldForSearch(`${title}\n${notes}\n${projects.get(projectId ?? '')?.name ?? ''}`);
+  let foldedTexts: string[] | undefined;
+
+  return (query) => {
+    if (!query.trim()) return tasks;
+    const texts = (foldedTexts ??= tasks.map(foldTask));
+    const isMatch = createMatcher(query);
+    return tasks.filter((_task, index) => isMatch(texts[index]!));
+  };
 }

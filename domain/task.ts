@@ -1,5 +1,5 @@
 import type { LocalDateTime } from './calendarDate';
-import { compareStrings } from './collections';
+import { compareStrings, groupInKeyOrder } from './collections';
 import type { Task, TaskTemplate } from './records';
 
 export type TaskAction = 'start' | 'complete' | 'reopen' | 'archive' | 'unarchive';
@@ -17,12 +17,15 @@ export function getRemainingHours(task: Pick<Task, 'effortHours' | 'progressPerc
   return (task.effortHours * (100 - task.progressPercent)) / 100;
 }
 
-export function compareByDueDate(first: Task, second: Task): number {
-  if (first.dueDate !== second.dueDate) return first.dueDate < second.dueDate ? -1 : 1;
+function compareWithinDay(first: Task, second: Task): number {
   // A task without a due time is due at the end of the day.
   return (
     compareStrings(first.dueTime ?? '24:00', second.dueTime ?? '24:00') || compareStrings(first.id, second.id)
   );
+}
+
+export function sortByDueDate(tasks: Iterable<Task>): Task[] {
+  return groupInKeyOrder(tasks, (task) => task.dueDate).flatMap((group) => group.sort(compareWithinDay));
 }
 
 export function getTemplate(source: TaskTemplate): TaskTemplate {

@@ -7,6 +7,8 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
+// Every commit converts the same reminder dates, and each conversion takes several Intl calls.
+const instantCache = new Map<string, number>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formatters.get(timeZone);
@@ -37,8 +39,7 @@ export function toLocalMilliseconds({ date, time }: LocalDateTime): number {
   return toZonelessDate(date).getTime() + minuteOfDay * MINUTE_MS;
 }
 
-/** A time that occurs twice resolves to its first instant; a skipped time moves forward by the gap. */
-export function toInstant(dateTime: LocalDateTime, timeZone: string): number {
+function computeInstant(dateTime: LocalDateTime, timeZone: string): number {
   const localMs = toLocalMilliseconds(dateTime);
   const getOffset = (instant: number): number =>
     toLocalMilliseconds(toLocalDateTime(instant, timeZone)) - instant;
@@ -46,4 +47,11 @@ export function toInstant(dateTime: LocalDateTime, timeZone: string): number {
   const offsetAfter = getOffset(localMs + DAY_MS);
   const validOffset = [offsetBefore, offsetAfter].find((offset) => getOffset(localMs - offset) === offset);
   return localMs - (validOffset ?? offsetBefore);
+}
+
+/** A time that occurs twice resolves to its first instant; a skipped time moves forward by the gap. */
+export function toInstant(dateTime: LocalDateTime, timeZone: string): number {
+  const key = `${dateTime.date} ${dateTime.time} ${timeZone}`;
+  if (!instantCache.has(key)) instantCache.set(key, computeInstant(dateTime, timeZone));
+  return instantCache.get(key)!;
 }

@@ -11,7 +11,7 @@ import { changeTaskStatus } from '@/store/commands/tasks';
 import { useCommands } from './useCommands';
 
 /**
- * Opens the record of a tapped reminder. While `canNavigate` is false, because the navigator is not ready or an
+ * Opens the record of a tapped reminder. While `canNavigate` is false, because the app is still loading or an
  * editor is open, navigation waits: on iOS a screen pushed during a modal lands behind it.
  */
 export function useReminderResponses(

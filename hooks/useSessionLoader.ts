@@ -26,8 +26,13 @@ export function useSessionLoader(services: Services): { result: LoadResult | nul
 
   // Starting after the render keeps launch maintenance off the path to the first screen.
   useEffect(() => {
-    if (result && 'session' in result) void result.session.start();
-  }, [result]);
+    if (!result || 'error' in result) return;
+    result.session.start().catch(async (error: unknown) => {
+      services.logError('Reading the closed tasks failed', error);
+      await result.session.close();
+      setResult({ error });
+    });
+  }, [result, services]);
 
   return { result, reload: () => setAttemptCount((count) => count + 1) };
 }

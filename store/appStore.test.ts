@@ -8,6 +8,7 @@ import {
   TestPhone,
 } from '@/test/TestPhone';
 
+import { openStore } from './appStore';
 import { addCheckpoints, deleteCheckpoint, editCheckpoint, reviewCheckpoint } from './commands/checkpoints';
 import { deleteProject, saveProject } from './commands/projects';
 import { stopRecurrence } from './commands/recurrences';
@@ -21,6 +22,7 @@ import {
   saveWaitingItem,
 } from './commands/waitingItems';
 import type { Command } from './draft';
+import { exportJson } from './exportData';
 
 const CHECKPOINT = { date: '2027-01-12', label: 'Outline', targetPercent: 10 };
 const getCheckpointId = (phone: TestPhone) => [...phone.data.checkpoints.keys()][0];
@@ -101,6 +103,19 @@ test('a failed command does not affect one queued behind it', async () => {
   failStatements(phone.services, /INSERT INTO waitingItems/);
   await Promise.allSettled([phone.addWaitingItem('item'), phone.addTask('task')]);
   expect([...(await readDatabase(phone.services)).tasks.keys()]).toEqual(['task']);
+});
+
+test('an export right after launch includes the closed tasks', async () => {
+  const { services } = await launchWithSampleData();
+  await exportJson(await openStore(services));
+  expect(new TextDecoder().decode(services.sharing.files[0].bytes)).toContain('Tax documents');
+});
+
+test('no command runs while the closed tasks cannot be read', async () => {
+  const { services } = await launchWithSampleData();
+  const store = await openStore(services);
+  failStatements(services, /WHERE NOT status/);
+  await expect(store.execute(addTask('new', buildTaskValues()))).rejects.toThrow('SQLITE_FULL');
 });
 
 test('text that looks like SQL is stored as text', async () => {

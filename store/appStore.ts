@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { migrateDatabase } from '@/db/migrations';
-import { readDataset } from '@/db/read';
+import { addClosedTasks, readLaunchData } from '@/db/read';
 import { writeChanges } from '@/db/write';
 import type { ProgressCallback } from '@/domain/backup/parseBackup';
 import { assertRecordLimit } from '@/domain/backup/serializeBackup';
@@ -51,7 +51,12 @@ export class AppStore {
   constructor(services: Services, connection: SqlConnection, data: Dataset) {
     this.services = services;
     this.connection = connection;
-    this.state = createStore<AppState>(() => ({ data, permission: null, ...readEnvironment(services) }));
+    this.state = createStore<AppState>(() => ({
+      data,
+      hasClosedTasks: false,
+      permission: null,
+      ...readEnvironment(services),
+    }));
   }
 
   getState(): AppState {
@@ -71,20 +76,21 @@ export class AppStore {
     this.state.setState(environment);
   }
 
-  /** Applies the command to a draft of the current data. Commits nothing. */
-  createDraft(command: Command): Draft {
-    const { data, now } = this.getState();
-    const { createId } = this.services;
-    const draft = new Draft(data, { timestamp: this.getTimestamp(), today: now.date, createId });
-    command(draft);
-    return draft;
+  /** Resolves to all data, closed tasks included, once the queued commands have finished. */
+  getCompleteData(): Promise<Dataset> {
+    return this.enqueue(() => this.loadClosedTasks());
+  }
+
+  /** Returns what the command would change. Commits nothing. */
+  preview(command: Command): Promise<Draft> {
+    return this.enqueue(() => this.applyToDraft(command));
   }
 
   /** Commits the command in one transaction, then publishes the result. On rejection nothing has changed. */
   execute(command: Command, options: CommitOptions = {}): Promise<CommitResult> {
     const { isUserChange = true, beforeWrite, onProgress } = options;
     return this.enqueue(async () => {
-      const draft = this.createDraft(command);
+      const draft = await this.applyToDraft(command);
       const movedCheckpointCount = deriveFields(draft);
       topUpOccurrences(draft);
       if (countRecords(draft.data) > countRecords(draft.base)) assertRecordLimit(draft.data);
@@ -106,6 +112,27 @@ export class AppStore {
   close(): Promise<void> {
     return this.enqueue(() => this.connection.closeAsync());
   }
+
+  private async loadClosedTasks(): Promise<Dataset> {
+    const { data, hasClosedTasks } = this.getState();
+    if (!hasClosedTasks) {
+      this.state.setState({ data: await addClosedTasks(this.connection, data), hasClosedTasks: true });
+    }
+    return this.getState().data;
+  }
+
+  /** A command never sees partial data. */
+  private async applyToDraft(command: Command): Promise<Draft> {
+    const data = await this.loadClosedTasks();
+    const { createId } = this.services;
+    const draft = new Draft(data, {
+      timestamp: this.getTimestamp(),
+      today: this.getState().now.date,
+      createId,
+    });
+    command(draft);
+    return draft;
+  }
 }
 
 /** Opens, migrates and reads the database. On rejection the file is closed and has not been modified. */
@@ -113,7 +140,7 @@ export async function openStore(services: Services): Promise<AppStore> {
   const connection = await services.database.open();
   try {
     await migrateDatabase(connection, createEmptyDataset(detectLanguage(services.device.getLocale())));
-    return new AppStore(services, connection, await readDataset(connection));
+    return new AppStore(services, connection, await readLaunchData(connection));
   } catch (error) {
     await connection.closeAsync();
     throw error;

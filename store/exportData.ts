@@ -17,7 +17,8 @@ const CSV_FILE_NAMES: Record<CsvTableName, string> = {
 };
 
 export async function exportJson(store: AppStore): Promise<void> {
-  const { data, now } = store.getState();
+  const data = await store.getCompleteData();
+  const { now } = store.getState();
   const exportedAt = store.getTimestamp();
   await store.services.sharing.shareFile({
     name: `startline-backup-${now.date}.json`,
@@ -29,9 +30,10 @@ export async function exportJson(store: AppStore): Promise<void> {
   });
 }
 
-export function exportCsv(store: AppStore, table: CsvTableName): Promise<void> {
-  const { data, now } = store.getState();
-  return store.services.sharing.shareFile({
+export async function exportCsv(store: AppStore, table: CsvTableName): Promise<void> {
+  const data = await store.getCompleteData();
+  const { now } = store.getState();
+  await store.services.sharing.shareFile({
     name: `startline-${CSV_FILE_NAMES[table]}-${now.date}.csv`,
     mimeType: 'text/csv',
     bytes: serializeCsv(data, table),

@@ -103,7 +103,7 @@ test('the preview counts what Merge adds and updates and what Replace removes', 
   await otherPhone.addTask('imported');
   await phone.addTask('local');
   const backup = await readBackup(createMemoryFile(otherPhone.exportBytes()));
-  expect(previewImport(phone.session.store, backup).tasks).toEqual({
+  expect((await previewImport(phone.session.store, backup)).tasks).toEqual({
     fileCount: 2,
     mergeAddedCount: 1,
     mergeUpdatedCount: 1,

@@ -24,8 +24,8 @@ export async function readBackup(file: ReadableFile, onProgress?: ProgressCallba
   return parseBackup(await file.readBytes(), onProgress);
 }
 
-export function previewImport(store: AppStore, backup: Backup): ImportPreview {
-  const draft = store.createDraft(mergeBackup(backup));
+export async function previewImport(store: AppStore, backup: Backup): Promise<ImportPreview> {
+  const draft = await store.preview(mergeBackup(backup));
   return mapTables((table) => {
     const localRecords = draft.base[table];
     const { upserted } = draft.getTableChanges(table);

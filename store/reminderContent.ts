@@ -77,17 +77,13 @@ export function computeReminders(
   const { upcoming, isTruncated, elapsed } = getReminderPlan(state, currentTime);
   const { language, reminderTime } = state.data.settings;
   const locale = createLocale(language, state.deviceLocale, state.now.date);
-  const dates = new Set(upcoming.map((reminder) => reminder.date));
-  const instants = new Map(
-    [...dates].map((date) => [date, toInstant({ date, time: reminderTime }, state.timeZone)]),
-  );
 
   const requests = upcoming.map((reminder, index) => {
     const { title, body } = formatReminder(reminder, locale);
     const isLastBeforeGap = isTruncated && index === upcoming.length - 1;
     return {
       id: getReminderId(reminder),
-      fireAt: instants.get(reminder.date)!,
+      fireAt: toInstant({ date: reminder.date, time: reminderTime }, state.timeZone),
       title,
       body: isLastBeforeGap ? `${body}\n${locale.t('reminder.openApp')}` : body,
       hasStartAction: reminder.kind === 'start',

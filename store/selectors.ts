@@ -8,7 +8,7 @@ import { buildHomeSections } from '@/domain/home';
 import { buildRadar } from '@/domain/radar';
 import type { Checkpoint, Project, Settings, Task } from '@/domain/records';
 import { collapseOccurrences } from '@/domain/recurrence';
-import { compareByDueDate, isOpen } from '@/domain/task';
+import { isOpen, sortByDueDate } from '@/domain/task';
 import { compareNames } from '@/domain/text';
 import { listUsedNames } from '@/domain/waiting';
 import { createWorkCalendar } from '@/domain/workCalendar';
@@ -62,7 +62,7 @@ export function selectTaskCheckpoints(state: AppState, taskId: string): readonly
 
 /** Ordered by due date. */
 export const selectOpenTasks = createSelector([selectTasksById], (tasks) =>
-  [...tasks.values()].filter(isOpen).sort(compareByDueDate),
+  sortByDueDate([...tasks.values()].filter(isOpen)),
 );
 
 export const selectCollapsedTasks = createSelector([selectOpenTasks, selectToday], collapseOccurrences);

@@ -15,6 +15,7 @@ export class Session {
   readonly reminders: ReminderScheduler;
 
   private readonly enqueueMaintenance = createSerialQueue();
+  private isClosed = false;
   private minuteTimer: ReturnType<typeof setTimeout> | undefined;
   private unsubscribeFromForeground: Unsubscribe | undefined;
 
@@ -41,9 +42,11 @@ export class Session {
     return result;
   }
 
-  /** Resolves when the launch work has finished. Screens do not wait for it. */
+  /** Resolves when the launch work has finished. Screens do not wait for it. Rejects if the data is unreadable. */
   async start(): Promise<void> {
     const { device, files } = this.store.services;
+    await this.store.getCompleteData();
+    if (this.isClosed) return;
     this.unsubscribeFromForeground = device.subscribeToForeground((isForeground) => {
       void (isForeground ? this.refresh() : this.runMaintenance('Daily snapshot', writeDailySnapshot));
     });
@@ -53,6 +56,8 @@ export class Session {
 
   /** Waits for the background work, then closes the database. */
   async close(): Promise<void> {
+    if (this.isClosed) return;
+    this.isClosed = true;
     this.unsubscribeFromForeground?.();
     clearTimeout(this.minuteTimer);
     await this.enqueueMaintenance(() => this.reminders.synchronize());

@@ -14,6 +14,8 @@ export interface Environment {
 
 export interface AppState extends Environment {
   data: Dataset;
+  /** False for a moment after launch, while `data` lacks the done and archived tasks. */
+  hasClosedTasks: boolean;
   /** Null until it has been read from the system. */
   permission: PermissionStatus | null;
 }

@@ -1,4 +1,4 @@
-import { readDataset } from '@/db/read';
+import { addClosedTasks, readLaunchData } from '@/db/read';
 import { createMemoryServices, type MemoryServices } from '@/dev/fakes/createMemoryServices';
 import { createMemoryFile } from '@/dev/fakes/fakeFiles';
 import { serializeBackup } from '@/domain/backup/serializeBackup';
@@ -31,8 +31,9 @@ export function failStatements(services: MemoryServices, pattern: RegExp): void 
   };
 }
 
-export async function readDatabase(services: MemoryServices) {
-  return readDataset(await services.database.open());
+export async function readDatabase(services: Pick<MemoryServices, 'database'>) {
+  const connection = await services.database.open();
+  return addClosedTasks(connection, await readLaunchData(connection));
 }
 
 /** The user's data without notificationId, which depends on the device and the time. */

@@ -46,7 +46,7 @@ export function useImport(file: ReadableFile): ImportFlow {
       try {
         await yieldToEventLoop();
         const backup = await readBackup(file, createProgressReporter('reading', setState));
-        setState({ step: 'preview', backup, preview: previewImport(store, backup) });
+        setState({ step: 'preview', backup, preview: await previewImport(store, backup) });
       } catch (error) {
         if (!(error instanceof BackupError)) store.services.logError('Reading a backup failed', error);
         setState({ step: 'unreadable', error });

@@ -14,7 +14,7 @@ import { Spacing } from '@/constants/theme';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useAppState } from '@/contexts/SessionContext';
-import { searchTasks } from '@/domain/search';
+import { createTaskSearch } from '@/domain/search';
 import { selectProjectsById, selectTask, selectVisibleTasks } from '@/store/selectors';
 
 interface TaskPickerSheetProps {
@@ -28,7 +28,8 @@ function TaskPickerSheet({ selectedId, onSelect }: TaskPickerSheetProps): ReactE
   const openTasks = useAppState(selectVisibleTasks);
   const projects = useAppState(selectProjectsById);
   const [query, setQuery] = useState('');
-  const tasks = useMemo(() => searchTasks(openTasks, projects, query), [openTasks, projects, query]);
+  const searchTasks = useMemo(() => createTaskSearch(openTasks, projects), [openTasks, projects]);
+  const tasks = useMemo(() => searchTasks(query), [searchTasks, query]);
   const emptyKey = query ? 'noMatch' : 'open';
 
   return (

@@ -25,6 +25,13 @@ const headerSchema = z.looseObject({
   exportedAt: z.catch(z.nullable(fields.timestamp), null),
 });
 
+let compiledTaskSchema: typeof records.taskSchema | undefined;
+
+/** Tasks dominate a large file. The schema is compiled on first use, to keep that cost out of the launch. */
+function getTaskSchema(): typeof records.taskSchema {
+  return (compiledTaskSchema ??= z.compile(records.taskSchema));
+}
+
 /** Replaces a missing updatedAt with the latest of the record's other timestamps. */
 function resolveUpdatedAt(updatedAt: string, ...otherTimestamps: (string | null)[]): string {
   if (updatedAt !== records.UNKNOWN_TIMESTAMP) return updatedAt;
@@ -45,7 +52,7 @@ const RECORD_PARSERS: { [Name in TableName]: (value: unknown) => RecordTypes[Nam
     return { ...recurrence, updatedAt: resolveUpdatedAt(recurrence.updatedAt, recurrence.createdAt) };
   },
   tasks: (value) => {
-    const task = records.taskSchema.parse(value);
+    const task = getTaskSchema().parse(value);
     return Object.assign(task, { startBy: task.dueDate, notificationId: null });
   },
   checkpoints: (value) => {

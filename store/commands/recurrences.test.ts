@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { addDays, addMonths } from '@/domain/calendarDate';
 import type { TaskFormValues } from '@/domain/forms';
 import { computeStartBy } from '@/domain/startDate';
-import { compareByDueDate } from '@/domain/task';
+import { sortByDueDate } from '@/domain/task';
 import { toLocalDateTime } from '@/domain/timeZone';
 import { buildTaskValues, CALENDAR, TODAY } from '@/test/records';
 import { TestPhone } from '@/test/TestPhone';
@@ -17,7 +17,7 @@ import { changeTaskStatus, deleteTasks, editTask } from './tasks';
 const MONTHLY = { frequency: 'monthly', dueDate: '2027-01-31' } as const;
 
 function listValues(phone: TestPhone, field: 'dueDate' | 'title' | 'id' = 'dueDate') {
-  return [...phone.data.tasks.values()].sort(compareByDueDate).map((task) => task[field]);
+  return sortByDueDate(phone.data.tasks.values()).map((task) => task[field]);
 }
 
 async function launchWithSeries(overrides: Partial<TaskFormValues> = MONTHLY) {
