@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
-import { TextField } from '@/components/form/TextField';
+import { NotesField, TextField } from '@/components/form/TextField';
 import { DueFields } from '@/components/taskEditor/DueFields';
 import { ProjectField } from '@/components/taskEditor/ProjectField';
 import { RepeatField } from '@/components/taskEditor/RepeatField';
@@ -53,13 +53,7 @@ export function TaskEditorSheet({
       <ScrollingStartPreview baseTask={baseTask} />
       <ProjectField />
       <RepeatField />
-      <TextField
-        name="notes"
-        label={t('common.notes')}
-        placeholder={t('common.notes')}
-        isLabelHidden
-        multiline
-      />
+      <NotesField />
     </FormSheet>
   );
 }

@@ -6,7 +6,7 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/form/DateField';
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormSheet } from '@/components/form/FormSheet';
-import { TextField } from '@/components/form/TextField';
+import { NotesField, TextField } from '@/components/form/TextField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorMessage } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
@@ -81,13 +81,7 @@ function WaitingForm({ item, linkedTaskId }: { item?: WaitingItem; linkedTaskId?
       </SplitRow>
       <ExpectedDatePresets />
       <LinkedTaskField />
-      <TextField
-        name="notes"
-        label={t('common.notes')}
-        placeholder={t('common.notes')}
-        isLabelHidden
-        multiline
-      />
+      <NotesField />
       {item && <StatusActions item={item} />}
       {item && (
         <DeleteButton

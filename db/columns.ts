@@ -9,8 +9,17 @@ export interface RowTypes extends RecordTypes {
   deviceState: DeviceState;
 }
 
+const TASK_TEMPLATE_COLUMNS = {
+  title: 'value',
+  notes: 'value',
+  projectId: 'value',
+  dueTime: 'value',
+  effortHours: 'value',
+  bufferDays: 'value',
+} as const;
+
 /** Every field of every record. The type check fails when a record has a field without a column. */
-export const COLUMNS: { [Table in keyof RowTypes]: Record<keyof RowTypes[Table], ColumnType> } = {
+const COLUMNS: { [Table in keyof RowTypes]: Record<keyof RowTypes[Table], ColumnType> } = {
   settings: {
     theme: 'value',
     highContrast: 'boolean',
@@ -33,12 +42,7 @@ export const COLUMNS: { [Table in keyof RowTypes]: Record<keyof RowTypes[Table],
   projects: { id: 'value', name: 'value', color: 'value', createdAt: 'value', updatedAt: 'value' },
   recurrences: {
     id: 'value',
-    title: 'value',
-    notes: 'value',
-    projectId: 'value',
-    dueTime: 'value',
-    effortHours: 'value',
-    bufferDays: 'value',
+    ...TASK_TEMPLATE_COLUMNS,
     checkpoints: 'json',
     frequency: 'value',
     anchorDate: 'value',
@@ -50,12 +54,7 @@ export const COLUMNS: { [Table in keyof RowTypes]: Record<keyof RowTypes[Table],
   },
   tasks: {
     id: 'value',
-    title: 'value',
-    notes: 'value',
-    projectId: 'value',
-    dueTime: 'value',
-    effortHours: 'value',
-    bufferDays: 'value',
+    ...TASK_TEMPLATE_COLUMNS,
     dueDate: 'value',
     startBy: 'value',
     status: 'value',

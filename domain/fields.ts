@@ -34,7 +34,12 @@ function createNumberField({ min, max, step }: NumberRange, error: ValidationKey
     .check(z.refine((value) => value >= min && value <= max && value % step === 0, error));
 }
 
-const CANONICAL_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
+const CANONICAL_TIMESTAMP = /^.{10}T.{12}Z$/;
+
+/** Rewrites `2027-01-11 09:00:00+0900`, as some programs save it, to `2027-01-11T09:00:00+09:00`. */
+function toExtendedFormat(text: string): string {
+  return CANONICAL_TIMESTAMP.test(text) ? text : text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
 
 export const id = z.string().check(
   z.minLength(1),
@@ -58,13 +63,11 @@ export const date = z.iso
 export const time = z.iso.time({ precision: -1 });
 
 /** Accepts any ISO 8601 offset and outputs UTC with milliseconds, so that string comparison is chronological. */
-export const timestamp = z.pipe(
-  z.iso.datetime({ offset: true }).check(z.regex(/^(19|2\d)/)),
-  z.transform((value) =>
-    value.length === CANONICAL_TIMESTAMP_LENGTH && value.endsWith('Z')
-      ? value
-      : new Date(value).toISOString(),
-  ),
+export const timestamp = z.string().check(
+  z.overwrite(toExtendedFormat),
+  z.regex(/^(19|2\d)/, { abort: true }),
+  z.iso.datetime({ offset: true, abort: true }),
+  z.overwrite((text) => (CANONICAL_TIMESTAMP.test(text) ? text : new Date(text).toISOString())),
 );
 
 export const effortHours = createNumberField(EFFORT_HOURS_RANGE, 'effortInvalid');

@@ -1,24 +1,35 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
 import type { LaunchOptions } from '@/dev/preview/launchOptions';
 import type { Settings } from '@/domain/records';
 import { i18n } from '@/locales/i18n';
 
+import { getField, importFile, launchApp, waitForAnimations } from './preview';
 import {
-  chooseOption,
-  dragBy,
-  exportFile,
-  getButton,
-  getField,
-  importFile,
-  launchApp,
-  openTab,
-  pickDate,
-  waitForAnimations,
-} from './preview';
-
-type Step = (page: Page, t: TFunction) => Promise<unknown>;
+  tapOption,
+  fillEditor,
+  importOwnExport,
+  openDaysOff,
+  openEditor,
+  openGuide,
+  openInvoice,
+  openOverfullTask,
+  openProjects,
+  openSettings,
+  openSnapshots,
+  openWorkload,
+  saveTask,
+  scrollDown,
+  setDueDate,
+  setEffort,
+  swipeRow,
+  switchTab,
+  tapButton,
+  tapLink,
+  tapRow,
+  typeTitle,
+  type Step,
+} from './steps';
 
 /** One screen, sheet or state, and the steps that reach it from Home. */
 export interface Scene {
@@ -29,73 +40,6 @@ export interface Scene {
 const EMPTY: LaunchOptions = { data: 'empty' };
 const SAMPLE: LaunchOptions = { data: 'sample', system: { permission: 'granted' } };
 const OVERFULL: LaunchOptions = { data: { taskCount: 400, profile: 'overfull', projectCount: 30 } };
-
-const GUIDE_TITLE = /Brand guide|브랜드 가이드/;
-
-/** Scrolls a virtualised list until the row exists. */
-function tapRow(name: RegExp): Step {
-  return async (page) => {
-    const row = page.getByRole('button', { name }).first();
-    for (let scrollCount = 0; scrollCount < 40 && !(await row.count()); scrollCount++)
-      await scrollDown(250)(page, i18n.t);
-    await row.click();
-  };
-}
-
-function scrollDown(distance = 10_000): Step {
-  return async (page) => {
-    await waitForAnimations(page);
-    await page.mouse.move(160, 260);
-    await page.mouse.wheel(0, distance);
-  };
-}
-
-const tap =
-  (getName: (t: TFunction) => string): Step =>
-  (page, t) =>
-    getButton(page, getName(t)).click();
-const tapLink =
-  (getName: (t: TFunction) => string): Step =>
-  (page, t) =>
-    tapRow(new RegExp(`^${getName(t)}`))(page, t);
-const choose =
-  (getName: (t: TFunction) => string): Step =>
-  (page, t) =>
-    chooseOption(page, getName(t));
-const tab =
-  (name: 'Radar' | 'Tasks' | 'Waiting'): Step =>
-  (page, t) =>
-    openTab(page, t(`tab.${name}`));
-const setDueDate =
-  (date: string): Step =>
-  (page, t) =>
-    pickDate(page, t('editor.dueDate'), date, t('common.done'));
-const setEffort =
-  (hours: string): Step =>
-  (page, t) =>
-    getField(page, t('editor.effort')).fill(hours);
-const typeTitle: Step = (page, t) =>
-  getField(page, t('editor.title')).fill(t('task.new') === 'New task' ? 'Conference talk' : '학회 발표');
-
-const openEditor = tap((t) => t('task.new'));
-const openSettings = tap((t) => t('settings.title'));
-const openWorkload = tapLink((t) => t('home.todaysPlan'));
-const openProjects = [openSettings, tapLink((t) => t('project.title'))];
-const openDaysOff = [openSettings, tapLink((t) => t('daysOff.title'))];
-const openSnapshots = [openSettings, tapLink((t) => t('snapshot.title'))];
-const openGuide = [tab('Tasks'), tapRow(GUIDE_TITLE)];
-const openInvoice = [tab('Tasks'), tapRow(/Monthly invoice|월간 세금계산서/)];
-const openOverfullTask = [tab('Tasks'), tapRow(/^[^,]{90}/)];
-const fillEditor = [openEditor, typeTitle, setDueDate('2027-01-29'), setEffort('10')];
-const saveTask = tap((t) => t('editor.save'));
-
-const swipeRow: Step = async (page, t) => {
-  await dragBy(page, page.getByRole('button', { name: GUIDE_TITLE }).first(), -140, 0);
-  await getButton(page, t('action.archive')).waitFor();
-};
-const importOwnExport: Step = async (page, t) => {
-  await importFile(page, t('backup.importJson'), await exportFile(page, t('backup.exportJson')));
-};
 
 function createScene(options: LaunchOptions, ...steps: Step[]): Scene {
   return { options, steps };
@@ -115,25 +59,25 @@ export const SCENES: Record<string, Scene> = {
   'editor-repeat': createScene(
     EMPTY,
     ...fillEditor,
-    tap((t) => t('repeat.label')),
-    choose((t) => t('repeat.frequency.monthly')),
+    tapButton((t) => t('repeat.label')),
+    tapOption((t) => t('repeat.frequency.monthly')),
     scrollDown(),
   ),
   'editor-discard': createScene(
     EMPTY,
     openEditor,
     typeTitle,
-    tap((t) => t('common.cancel')),
+    tapButton((t) => t('common.cancel')),
   ),
   'editor-overfull': createScene(
     OVERFULL,
     ...openOverfullTask,
-    tap((t) => t('common.edit')),
+    tapButton((t) => t('common.edit')),
   ),
   'editor-scope': createScene(
     SAMPLE,
     ...openInvoice,
-    tap((t) => t('common.edit')),
+    tapButton((t) => t('common.edit')),
     saveTask,
   ),
   'date-picker': createScene(
@@ -148,7 +92,7 @@ export const SCENES: Record<string, Scene> = {
   'detail-delete': createScene(
     SAMPLE,
     ...openGuide,
-    tap((t) => t('common.delete')),
+    tapButton((t) => t('common.delete')),
   ),
   'checkpoint-proposal': createScene(
     EMPTY,
@@ -164,44 +108,44 @@ export const SCENES: Record<string, Scene> = {
     ...openGuide,
     tapLink((t) => `${t('checkpoint.review')}$`),
   ),
-  radar: createScene(SAMPLE, tab('Radar')),
-  'radar-empty': createScene(EMPTY, tab('Radar')),
+  radar: createScene(SAMPLE, switchTab('Radar')),
+  'radar-empty': createScene(EMPTY, switchTab('Radar')),
   'radar-filtered': createScene(
     SAMPLE,
-    tab('Radar'),
-    tap((t) => t('project.label')),
-    choose((t) => t('project.none')),
-    choose((t) => t('risk.level.critical')),
+    switchTab('Radar'),
+    tapButton((t) => t('project.label')),
+    tapOption((t) => t('project.none')),
+    tapOption((t) => t('risk.level.critical')),
   ),
-  'radar-overfull': createScene(OVERFULL, tab('Radar')),
+  'radar-overfull': createScene(OVERFULL, switchTab('Radar')),
   'project-picker': createScene(
     OVERFULL,
-    tab('Radar'),
-    tap((t) => t('project.label')),
+    switchTab('Radar'),
+    tapButton((t) => t('project.label')),
   ),
   deficit: createScene(
     EMPTY,
     ...fillEditor,
     setEffort('80'),
     saveTask,
-    tab('Radar'),
+    switchTab('Radar'),
     tapRow(/short by|부족/),
   ),
-  tasks: createScene(SAMPLE, tab('Tasks')),
-  'tasks-swiped': createScene(SAMPLE, tab('Tasks'), swipeRow),
+  tasks: createScene(SAMPLE, switchTab('Tasks')),
+  'tasks-swiped': createScene(SAMPLE, switchTab('Tasks'), swipeRow),
   'tasks-undo': createScene(
     SAMPLE,
-    tab('Tasks'),
+    switchTab('Tasks'),
     swipeRow,
-    tap((t) => t('action.archive')),
+    tapButton((t) => t('action.archive')),
   ),
   'tasks-done': createScene(
     SAMPLE,
-    tab('Tasks'),
-    choose((t) => t('tasks.filter.done')),
+    switchTab('Tasks'),
+    tapOption((t) => t('tasks.filter.done')),
   ),
-  'tasks-empty': createScene(EMPTY, tab('Tasks')),
-  'tasks-no-match': createScene(SAMPLE, tab('Tasks'), (page, t) =>
+  'tasks-empty': createScene(EMPTY, switchTab('Tasks')),
+  'tasks-no-match': createScene(SAMPLE, switchTab('Tasks'), (page, t) =>
     getField(page, t('tasks.search')).fill('zzz'),
   ),
   'tasks-missed': createScene(
@@ -209,35 +153,35 @@ export const SCENES: Record<string, Scene> = {
     openEditor,
     typeTitle,
     setDueDate('2026-12-22'),
-    tap((t) => t('repeat.label')),
-    choose((t) => t('repeat.frequency.weekly')),
+    tapButton((t) => t('repeat.label')),
+    tapOption((t) => t('repeat.frequency.weekly')),
     saveTask,
-    tab('Tasks'),
+    switchTab('Tasks'),
   ),
-  'tasks-overfull': createScene(OVERFULL, tab('Tasks')),
-  waiting: createScene(SAMPLE, tab('Waiting')),
+  'tasks-overfull': createScene(OVERFULL, switchTab('Tasks')),
+  waiting: createScene(SAMPLE, switchTab('Waiting')),
   'waiting-received': createScene(
     SAMPLE,
-    tab('Waiting'),
-    choose((t) => t('waiting.filter.received')),
+    switchTab('Waiting'),
+    tapOption((t) => t('waiting.filter.received')),
   ),
-  'waiting-empty': createScene(EMPTY, tab('Waiting')),
-  'waiting-overfull': createScene(OVERFULL, tab('Waiting')),
+  'waiting-empty': createScene(EMPTY, switchTab('Waiting')),
+  'waiting-overfull': createScene(OVERFULL, switchTab('Waiting')),
   'waiting-new': createScene(
     SAMPLE,
-    tab('Waiting'),
-    tap((t) => t('waiting.new')),
+    switchTab('Waiting'),
+    tapButton((t) => t('waiting.new')),
   ),
-  'waiting-editor': createScene(SAMPLE, tab('Waiting'), tapRow(/Product photos|제품 사진/)),
+  'waiting-editor': createScene(SAMPLE, switchTab('Waiting'), tapRow(/Product photos|제품 사진/)),
   'waiting-follow-up': createScene(
     SAMPLE,
-    tab('Waiting'),
+    switchTab('Waiting'),
     tapLink((t) => t('waiting.followedUp')),
   ),
   'task-picker': createScene(
     SAMPLE,
-    tab('Waiting'),
-    tap((t) => t('waiting.new')),
+    switchTab('Waiting'),
+    tapButton((t) => t('waiting.new')),
     tapLink((t) => t('waiting.linkedTask')),
   ),
   workload: createScene(SAMPLE, openWorkload),
@@ -261,7 +205,7 @@ export const SCENES: Record<string, Scene> = {
     SAMPLE,
     openSettings,
     importOwnExport,
-    tap((t) => t('backup.replace')),
+    tapButton((t) => t('backup.replace')),
   ),
   'import-invalid': createScene(SAMPLE, openSettings, (page, t) =>
     importFile(page, t('backup.importJson'), '{"schemaVersion":1,'),

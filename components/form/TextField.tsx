@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { Input, type InputProps } from '@/components/ui/Input';
 import { Spacing } from '@/constants/theme';
+import { useLocale } from '@/contexts/LocaleContext';
 
 import { useField } from './useField';
 
@@ -34,6 +35,11 @@ export function TextField({ name, isLabelHidden = false, ...inputProps }: TextFi
       )}
     </Field>
   );
+}
+
+export function NotesField(): ReactElement {
+  const label = useLocale().t('common.notes');
+  return <TextField name="notes" label={label} placeholder={label} isLabelHidden multiline />;
 }
 
 const styles = StyleSheet.create({

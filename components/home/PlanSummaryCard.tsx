@@ -85,14 +85,7 @@ export function PlanSummaryCard(): ReactElement | null {
 }
 
 const useStyles = createStyles((theme) => ({
-  card: {
-    ...getBrandCardStyle(theme),
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: Spacing.ms,
-    paddingVertical: 14,
-  },
+  card: { ...getBrandCardStyle(theme), gap: Spacing.ms },
   summary: { flexGrow: 100, flexShrink: 1, flexBasis: 90 * theme.textScale },
   bars: { flexGrow: 1, justifyContent: 'space-between' },
   day: { minWidth: 16, alignItems: 'center' },

@@ -85,15 +85,7 @@ export function RadarChart({ radar }: { radar: Radar }): ReactElement {
 }
 
 const useStyles = createStyles((theme) => ({
-  card: {
-    ...getBrandCardStyle(theme),
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: 20,
-    paddingVertical: 14,
-  },
+  card: { ...getBrandCardStyle(theme), justifyContent: 'center', columnGap: 20 },
   legend: { flexGrow: 1, flexShrink: 1, flexBasis: 115 * theme.textScale },
   legendRow: { paddingVertical: Spacing.sm - 1 },
   divider: { borderTopWidth: 1, borderColor: theme.colors.onBrandTrack },

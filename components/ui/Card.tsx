@@ -10,8 +10,17 @@ export function getSurfaceStyle({ colors, borderWidth }: Theme, borderRadius: nu
   return { backgroundColor: colors.surface, borderWidth, borderColor: colors.border, borderRadius };
 }
 
+/** The dark card: two parts side by side, which stack when they do not fit. */
 export function getBrandCardStyle({ colors }: Theme): ViewStyle {
-  return { backgroundColor: colors.brand, borderRadius: Radius.xl, padding: 18 };
+  return {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: 18,
+    paddingVertical: 14,
+    borderRadius: Radius.xl,
+    backgroundColor: colors.brand,
+  };
 }
 
 export function Card({ style, ...props }: ViewProps): ReactElement {

@@ -103,6 +103,7 @@ test.each([
   ['indentation and CRLF', JSON.stringify(buildFile(), null, '\t').replaceAll('\n', '\r\n')],
   ['reordered keys', JSON.stringify(buildFile(), reverseKeys)],
   ['unknown keys', JSON.stringify({ ...buildFile(), note: { from: ['editor'] } })],
+  ['other timestamp spellings', JSON.stringify(buildFile()).replace('T09:00:00+09:00', ' 09:00:00+0900')],
   ['decomposed Hangul', JSON.stringify(buildFile()).normalize('NFD')],
   [
     'stale derived fields',
@@ -152,6 +153,11 @@ test.each<[string, (file: Record<string, any>) => unknown, object]>([
     'an impossible date',
     (file) => (file.tasks[0].dueDate = '2027-02-30'),
     { type: 'invalidField', field: 'dueDate' },
+  ],
+  [
+    'an impossible time',
+    (file) => (file.tasks[0].createdAt = '2027-01-01T25:00:00Z'),
+    { type: 'invalidField', field: 'createdAt' },
   ],
   [
     'an effort out of range',

@@ -43,7 +43,7 @@ export const backup = {
       notUtf8: 'It is not UTF-8 text. If you edited the backup, save it again as UTF-8.',
       notJson: 'It is not JSON, or it was cut off or damaged.',
       csv: 'This is one of Startline’s CSV exports. Choose the file from Export JSON instead.',
-      notBackup: 'It has no Startline format version, so it seems to come from another app.',
+      notBackup: 'Its format version is missing or unreadable. It may come from another app.',
       newerVersion: 'It was made by a newer version of Startline.',
       missingTable: 'The list “{{table}}” is missing.',
       missingSettings: 'The settings are missing.',
