@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { addSampleData } from '@/dev/sample/sampleData';
-import { addTask } from '@/store/commands/tasks';
+import { addTask, changeTaskStatus } from '@/store/commands/tasks';
 import { saveWaitingItem } from '@/store/commands/waitingItems';
 import { buildTaskValues, buildWaitingValues } from '@/test/records';
 import {
@@ -93,8 +93,17 @@ test('a task that must start before its own start date says why', async () => {
     addTask('b', buildTaskValues({ title: 'Thesis', effortHours: 28 })),
   );
   expect(getControl('Essay')).toHaveTextContent(
-    /Alone it could wait until Jan 19, but “Thesis” needs the same days./,
+    /Its start date is Jan 19, but “Thesis” needs the same days./,
   );
+});
+
+test.each([
+  ['2027-03-11', /Using its buffer/],
+  ['2027-03-16', /4 h short/],
+])('a started 40 h task without progress warns on %s', async (date, expected) => {
+  const values = buildTaskValues({ dueDate: '2027-03-26', effortHours: 40, bufferDays: 2 });
+  await resumeAt(await launchAppWith(addTask('task', values), changeTaskStatus('task', 'start')), date);
+  expect(getControl('Report')).toHaveTextContent(expected);
 });
 
 test('the summary card opens the day’s tasks in Workload', async () => {

@@ -34,7 +34,7 @@ function RecoveryContent({ error, onRetry }: RecoveryScreenProps): ReactElement 
   const cause = error instanceof NewerSchemaError ? 'newer' : 'unreadable';
 
   /** `loadData` validates its source before the database is touched, and resolves to null when cancelled. */
-  const restore = (loadData: () => Promise<UserData | null>): Promise<void> =>
+  const restoreData = (loadData: () => Promise<UserData | null>): Promise<void> =>
     runExclusively(async () => {
       setRestoreError(null);
       try {
@@ -91,19 +91,19 @@ function RecoveryContent({ error, onRetry }: RecoveryScreenProps): ReactElement 
           <SnapshotRows
             title={t('snapshot.title')}
             snapshots={snapshots}
-            onSelect={({ name }) => restore(() => readBackup(services.snapshotFiles.open(name)))}
+            onSelect={({ name }) => restoreData(() => readBackup(services.snapshotFiles.open(name)))}
           />
         )}
         <SettingsGroup>
           <LinkRow
             icon="file-download"
             label={t('recovery.fromFile')}
-            onPress={() => restore(readPickedFile)}
+            onPress={() => restoreData(readPickedFile)}
           />
           <LinkRow
             icon="note-add"
             label={t('recovery.startEmpty')}
-            onPress={() => restore(async () => createEmptyDataset(locale.language))}
+            onPress={() => restoreData(async () => createEmptyDataset(locale.language))}
           />
         </SettingsGroup>
       </ScrollContent>

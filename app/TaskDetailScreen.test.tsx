@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addCheckpoints } from '@/store/commands/checkpoints';
 import { addTask, setTaskProgress } from '@/store/commands/tasks';
@@ -39,17 +39,27 @@ test.each([
   expect(listVisible('Not started', 'In progress', 'Done', 'Archived')[0]).toBe(expected);
 });
 
+test('a double tap on Start does not also press Done', async () => {
+  await openDetail();
+  fireEvent.press(getControl('Start'));
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  await tap('Done');
+  expect(listVisible('In progress', 'Reopen')).toEqual(['In progress']);
+});
+
 test('every risk reason is listed', async () => {
   await openDetail(addCheckpointOn('2027-01-08'));
-  expect(listVisible('Start passed .*', 'Checkpoint of .*')).toEqual([
+  expect(listVisible('Start passed .*', '.* checkpoint not reviewed')).toEqual([
     'Start passed 4 days ago',
-    'Checkpoint of Jan 8 not reviewed',
+    'Jan 8 checkpoint not reviewed',
   ]);
 });
 
 test('a screen reader can raise the progress', async () => {
   await openDetail();
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   await settleApp();
   expect(screen.getByText('38 h left')).toBeOnTheScreen();
 });
@@ -74,7 +84,7 @@ describe('a checkpoint', () => {
     await tap('Review');
     await typeText('Actual progress', '20');
     await tap('Save');
-    expect(screen.getByText('Today · 20% of target 30%')).toBeOnTheScreen();
+    expect(screen.getByText('Today · 20% done · target 30%')).toBeOnTheScreen();
   });
 
   test('has no Review before its date', async () => {
@@ -85,7 +95,9 @@ describe('a checkpoint', () => {
   test('that was missed is cleared by Caught up', async () => {
     await openDetail(addCheckpointOn('2027-01-08'), setTaskProgress('task', 40));
     await tap('Caught up');
-    expect(listVisible('Checkpoint of .*', '.* of target .*')).toEqual(['Fri, Jan 8 · 40% of target 30%']);
+    expect(listVisible('.* checkpoint not reviewed', '.* done · target .*')).toEqual([
+      'Fri, Jan 8 · 40% done · target 30%',
+    ]);
   });
 
   test('can be added halfway after the last one', async () => {

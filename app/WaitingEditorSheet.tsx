@@ -1,23 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateField';
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormSheet } from '@/components/form/FormSheet';
 import { NotesField, TextField } from '@/components/form/TextField';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorMessage } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { SplitRow } from '@/components/ui/Stack';
+import { EditorStatusActions } from '@/components/waiting/EditorStatusActions';
 import { ExpectedDatePresets } from '@/components/waiting/ExpectedDatePresets';
 import { LinkedTaskField } from '@/components/waiting/LinkedTaskField';
-import { WaitingActions } from '@/components/waiting/WaitingActions';
 import { WaitingOnField } from '@/components/waiting/WaitingOnField';
 import type { RootStackParamList } from '@/constants/routes';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useSheetControl } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppState, useSession } from '@/contexts/SessionContext';
 import { waitingFormSchema } from '@/domain/forms';
@@ -25,21 +23,6 @@ import type { WaitingItem } from '@/domain/records';
 import { useCommands } from '@/hooks/useCommands';
 import { deleteWaitingItem, saveWaitingItem } from '@/store/commands/waitingItems';
 import { selectToday } from '@/store/selectors';
-
-/** The status actions close the sheet, so they are offered only while it has no unsaved edits. */
-function StatusActions({ item }: { item: WaitingItem }): ReactElement | null {
-  const { t } = useLocale();
-  const { close } = useSheetControl();
-  const { isDirty } = useFormState();
-  const [hasFailed, setHasFailed] = useState(false);
-  if (isDirty) return null;
-  return (
-    <>
-      {hasFailed && <ErrorMessage text={t('error.commandFailed')} />}
-      <WaitingActions item={item} onResult={(isCommitted) => (isCommitted ? close() : setHasFailed(true))} />
-    </>
-  );
-}
 
 function WaitingForm({ item, linkedTaskId }: { item?: WaitingItem; linkedTaskId?: string }): ReactElement {
   const { t } = useLocale();
@@ -82,7 +65,7 @@ function WaitingForm({ item, linkedTaskId }: { item?: WaitingItem; linkedTaskId?
       <ExpectedDatePresets />
       <LinkedTaskField />
       <NotesField />
-      {item && <StatusActions item={item} />}
+      {item && <EditorStatusActions item={item} />}
       {item && (
         <DeleteButton
           title={t('waiting.deleteTitle')}

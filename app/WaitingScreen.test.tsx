@@ -18,6 +18,7 @@ import {
   tap,
   typeText,
 } from '@/test/screens';
+import { readDatabase } from '@/test/TestPhone';
 
 const CONTRACT = saveWaitingItem('item', buildWaitingValues());
 
@@ -92,6 +93,17 @@ test('an item can be edited', async () => {
   await typeText('Subject', 'Signed contract');
   await tap('Save');
   expect(getControl('Signed contract')).toBeOnTheScreen();
+});
+
+test('Received in the editor also saves what was typed', async () => {
+  const services = await openWaiting();
+  await tap('Contract');
+  await typeText('Notes', 'Came by post');
+  await tap('Received');
+  expect((await readDatabase(services)).waitingItems.get('item')).toMatchObject({
+    status: 'received',
+    notes: 'Came by post',
+  });
 });
 
 test('an item can be deleted', async () => {

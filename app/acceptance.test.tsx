@@ -79,7 +79,7 @@ test('6. a checkpoint dated yesterday without progress makes the task High on Ra
     addCheckpoints('task', [{ date: '2027-01-10', label: 'Draft', targetPercent: 20 }], 'single'),
   );
   await openTab('Radar');
-  expect(getControl('Checkpoint of Jan 10 not reviewed')).toHaveTextContent(/Report.*High/);
+  expect(getControl('Jan 10 checkpoint not reviewed')).toHaveTextContent(/Report.*High/);
 });
 
 test('7. following up on an overdue item moves it to Later with a count of 1', async () => {
@@ -89,7 +89,7 @@ test('7. following up on an overdue item moves it to Later with a count of 1', a
   await tap('Followed up');
   await tap('Save');
   expect(listVisible('Overdue', 'Later')).toEqual(['Later']);
-  expect(getControl('Contract')).toHaveTextContent(/followed up 1 time/);
+  expect(getControl('Contract')).toHaveTextContent(/followed up once/);
 });
 
 test('8. offline, a task can be created, edited and deleted, and the ad area is hidden', async () => {

@@ -13,6 +13,7 @@ import {
   launchAppWith,
   listVisible,
   quitApp,
+  restartApp,
   tap,
 } from '@/test/screens';
 import { failStatements, readDatabase } from '@/test/TestPhone';
@@ -113,21 +114,29 @@ describe('when the database cannot be opened', () => {
   test('a screen explains, and the file stays in place', async () => {
     const services = await launchWithCorruptDatabase();
     expect(screen.getByText('Your data could not be opened')).toBeOnTheScreen();
-    expect(services.database.archiveCount).toBe(0);
+    expect(services.database.archived.size).toBe(0);
   });
 
   test('a restore point brings the tasks back and renames the old file', async () => {
     const services = await launchWithCorruptDatabase();
     for (const name of ['Daily', 'Continue']) await tap(name);
     expect(getControl('Report')).toBeOnTheScreen();
-    expect(services.database.archiveCount).toBe(1);
+    expect(services.database.archived.size).toBe(1);
+  });
+
+  test('a failed restore leaves the old file in use, not an empty one', async () => {
+    const services = await launchWithCorruptDatabase();
+    failStatements(services, /INSERT INTO tasks/);
+    for (const name of ['Daily', 'Continue']) await tap(name);
+    await restartApp(services);
+    expect(screen.getByText('Your data could not be opened')).toBeOnTheScreen();
   });
 
   test('an invalid backup file leaves the old file in place', async () => {
     const services = await launchWithCorruptDatabase();
     services.files.pickedFile = createMemoryFile(Buffer.from('{'));
     await tap('Restore from a backup file');
-    expect([listVisible('File is not a valid backup').length, services.database.archiveCount]).toEqual([
+    expect([listVisible('File is not a valid backup').length, services.database.archived.size]).toEqual([
       1, 0,
     ]);
   });

@@ -2,7 +2,6 @@ export const LIMITS = {
   titleLength: 120,
   notesLength: 2000,
   projectNameLength: 40,
-  idLength: 200,
   minDate: '2000-01-01',
   maxDate: '2100-12-31',
   nonWorkingRangeDays: 366,

@@ -16,6 +16,7 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
   ['text', 'selectedSegment'],
   ['onBrand', 'brand'],
   ['onBrandSubtext', 'brand'],
+  ['onBrandCritical', 'brand'],
   ['onAccent', 'accent'],
   ['onAccent', 'critical'],
   ['inverseAccent', 'text'],

@@ -54,6 +54,7 @@ const light = {
   onBrand: '#FFFFFF',
   onBrandSubtext: '#C9CEEA',
   onBrandAccent: '#8FB4FF',
+  onBrandCritical: '#FFC2C0',
   onBrandTrack: 'rgba(255, 255, 255, 0.12)',
   onBrandMuted: 'rgba(255, 255, 255, 0.5)',
   accent: '#235FE0',

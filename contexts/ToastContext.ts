@@ -7,10 +7,16 @@ export interface Toast {
   onUndo?: () => void;
 }
 
-export type ToastStore = StoreApi<{ toast: Toast | null }>;
+interface ToastState {
+  toast: Toast | null;
+  /** performance.now() of the latest one-tap action that offers Undo. */
+  lastActionTime: number;
+}
+
+export type ToastStore = StoreApi<ToastState>;
 
 export function createToastStore(): ToastStore {
-  return createStore(() => ({ toast: null as Toast | null }));
+  return createStore<ToastState>(() => ({ toast: null, lastActionTime: -Infinity }));
 }
 
 export const [ToastContext, useToastStore] = createRequiredContext<ToastStore>('ToastContext');

@@ -46,7 +46,7 @@ export async function writeSingleRow<Table extends 'settings' | 'deviceState'>(
 }
 
 /** SQLite checks UNIQUE row by row, so two projects can exchange names only through temporary ones. */
-async function releaseProjectNames(connection: SqlConnection, projects: Project[]): Promise<void> {
+async function assignTemporaryProjectNames(connection: SqlConnection, projects: Project[]): Promise<void> {
   for (const chunk of splitIntoChunks(projects, ROWS_PER_STATEMENT)) {
     await connection.runAsync(
       `UPDATE projects SET name = ' ' || rowid WHERE id IN ${createPlaceholders(chunk.length)}`,
@@ -79,7 +79,7 @@ export function writeChanges(
         );
       }
     }
-    await releaseProjectNames(connection, changes.tables.projects.upserted);
+    await assignTemporaryProjectNames(connection, changes.tables.projects.upserted);
     for (const table of TABLE_NAMES) {
       for (const rows of splitIntoChunks<object>(changes.tables[table].upserted, ROWS_PER_STATEMENT)) {
         const statement = createUpsertStatement(table, listColumnNames(table), rows.length);

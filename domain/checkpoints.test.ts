@@ -55,6 +55,10 @@ describe('fitting checkpoints into 01-18 to 01-22', () => {
     expect(fitDates(['2027-01-20', null], ['2027-02-03', null])).toEqual(['2027-01-20', '2027-01-21']);
   });
 
+  test('re-spaces one that is inside when another would land on its day', () => {
+    expect(fitDates(['2027-01-14', null], ['2027-01-18', null])).toEqual(['2027-01-19', '2027-01-20']);
+  });
+
   test('always returns ordered dates inside the range', () => {
     const checkpoint = fc.tuple(fc.nat(30), fc.option(fc.nat(100)));
     fc.assert(

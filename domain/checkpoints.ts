@@ -73,15 +73,12 @@ export function proposeNextCheckpoint(
   return { date, targetPercent: Math.round((last.targetPercent + 100) / 2) };
 }
 
-/**
- * Returns a date inside the task's range for each of the ordered checkpoints, preserving their order.
- * A checkpoint inside the range keeps its date and a reviewed one is clamped. Each run of the others is
- * spaced evenly between its neighbours.
- */
-export function fitCheckpointDates(
+/** Clamps the fixed checkpoints into the range, and spaces each run of the others between its fixed neighbours. */
+function placeCheckpoints(
   checkpoints: readonly Checkpoint[],
   task: Task,
   calendar: WorkCalendar,
+  isFixed: (checkpoint: Checkpoint) => boolean,
 ): CalendarDate[] {
   const minDate = getMinCheckpointDate(task);
   const dates: CalendarDate[] = [];
@@ -89,11 +86,31 @@ export function fitCheckpointDates(
     dates.push(...spaceEvenly(endIndex - dates.length, dates.at(-1) ?? minDate, endDate, calendar));
   };
   checkpoints.forEach((checkpoint, index) => {
-    if (checkpoint.actualPercent === null && !isInTaskRange(checkpoint.date, task)) return;
+    if (!isFixed(checkpoint)) return;
     const fixedDate = clampDate(checkpoint.date, minDate, task.dueDate);
     spaceUpTo(index, fixedDate);
     dates.push(fixedDate);
   });
   spaceUpTo(checkpoints.length, task.dueDate);
   return dates;
+}
+
+/**
+ * Returns a date inside the task's range for each of the ordered checkpoints, preserving their order.
+ * Those already inside keep their dates, unless that would put two checkpoints on one day.
+ */
+export function fitCheckpointDates(
+  checkpoints: readonly Checkpoint[],
+  task: Task,
+  calendar: WorkCalendar,
+): CalendarDate[] {
+  const isReviewed = (checkpoint: Checkpoint): boolean => checkpoint.actualPercent !== null;
+  const dates = placeCheckpoints(
+    checkpoints,
+    task,
+    calendar,
+    (checkpoint) => isReviewed(checkpoint) || isInTaskRange(checkpoint.date, task),
+  );
+  const hasNewCollision = new Set(dates).size < new Set(checkpoints.map(({ date }) => date)).size;
+  return hasNewCollision ? placeCheckpoints(checkpoints, task, calendar, isReviewed) : dates;
 }

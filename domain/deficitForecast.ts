@@ -1,12 +1,12 @@
 import { toDayIndex, type CalendarDate } from './calendarDate';
-import type { Task } from './records';
 import type { WorkCalendar } from './workCalendar';
 import { UNITS_PER_HOUR, type WorkloadPlan } from './workload';
 
 export interface ForecastDeficit {
   dayIndex: number;
-  /** The task whose due date is missed by the most hours. */
-  task: Task;
+  deficitHours: number;
+  /** The due date that is missed by the most hours. */
+  dueDate: CalendarDate;
 }
 
 /**
@@ -28,14 +28,14 @@ export function forecastDeficits(
     const unitsBefore = totalUnits;
     totalUnits += remainingUnits;
     const excessUnits = totalUnits - (lastUsableSlot + 1) * slotUnits;
-    return { dueDate: task.dueDate, unitsBefore, maxExcessUnits: excessUnits, maxExcessTask: task };
+    return { dueDate: task.dueDate, unitsBefore, maxExcessUnits: excessUnits, maxExcessDate: task.dueDate };
   });
   for (let index = rows.length - 2; index >= 0; index--) {
     const row = rows[index]!;
     const nextRow = rows[index + 1]!;
     if (nextRow.maxExcessUnits > row.maxExcessUnits) {
       row.maxExcessUnits = nextRow.maxExcessUnits;
-      row.maxExcessTask = nextRow.maxExcessTask;
+      row.maxExcessDate = nextRow.maxExcessDate;
     }
   }
 
@@ -46,10 +46,10 @@ export function forecastDeficits(
 
   const deficits: ForecastDeficit[] = [];
   let dayIndex = firstDayIndex;
-  for (const { dueDate, unitsBefore, maxExcessUnits, maxExcessTask } of rows) {
+  for (const { dueDate, unitsBefore, maxExcessUnits, maxExcessDate } of rows) {
     for (const dueIndex = toDayIndex(dueDate); dayIndex <= dueIndex; dayIndex++) {
-      if (maxExcessUnits - unitsBefore + slot * slotUnits > 0)
-        deficits.push({ dayIndex, task: maxExcessTask });
+      const deficitHours = (maxExcessUnits - unitsBefore + slot * slotUnits) / UNITS_PER_HOUR;
+      if (deficitHours > 0) deficits.push({ dayIndex, deficitHours, dueDate: maxExcessDate });
       if (calendar.isWorkDay(dayIndex)) slot++;
     }
   }

@@ -43,7 +43,6 @@ function toExtendedFormat(text: string): string {
 
 export const id = z.string().check(
   z.minLength(1),
-  z.maxLength(LIMITS.idLength),
   z.refine((text) => text === normalizeText(text)),
 );
 

@@ -1,9 +1,9 @@
 import { fromDayIndex, toDayIndex, type CalendarDate } from './calendarDate';
-import { forecastDeficits } from './deficitForecast';
+import { forecastDeficits, type ForecastDeficit } from './deficitForecast';
 import type { Task, WaitingItem } from './records';
 import type { WorkCalendar } from './workCalendar';
 import type { WorkloadPlan } from './workload';
-import { getEarlyStartDate, listDeficits } from './workloadQueries';
+import { findLargestTask, getEarlyStartDate, listDeficits } from './workloadQueries';
 
 /** A cause produces summaries on at most this many days, counted from the day it first holds. */
 const MAX_DAYS_PER_CAUSE = 7;
@@ -19,7 +19,9 @@ export const SUMMARY_CAUSES = [
 ] as const;
 
 export type SummaryCause = (typeof SUMMARY_CAUSES)[number];
-export type Summary = Partial<Record<SummaryCause, { firstTitle: string; recordCount: number }>>;
+export type Summary = Partial<
+  Record<SummaryCause, { firstTitle: string; recordCount: number; deficitHours?: number }>
+>;
 
 export interface SummaryInput {
   openTasks: readonly Task[];
@@ -36,7 +38,7 @@ function getTimestampDayIndex(timestamp: string): number {
 }
 
 /** Lists the first days of each run of consecutive deficit days. */
-function listDeficitDays({ plan, calendar, today }: SummaryInput): { dayIndex: number; task: Task }[] {
+function listDeficitDays({ plan, calendar, today }: SummaryInput): ForecastDeficit[] {
   const todayIndex = toDayIndex(today);
   // A current deficit cannot be older than the last edit of the tasks involved.
   const lastEditedAt = plan.entries
@@ -50,6 +52,19 @@ function listDeficitDays({ plan, calendar, today }: SummaryInput): { dayIndex: n
     if (deficits[index - 1]?.dayIndex !== dayIndex - 1) runStartIndex = dayIndex;
     return dayIndex < runStartIndex + MAX_DAYS_PER_CAUSE;
   });
+}
+
+/** The 7-day window decides whether a line appears. Its count includes records whose window has ended. */
+function countAllOverdue(
+  { openTasks, waitingItems }: SummaryInput,
+  summaries: Map<CalendarDate, Summary>,
+): void {
+  const startDates = openTasks.filter((task) => task.status === 'not_started').map((task) => task.startBy);
+  for (const [date, { overdueStart, overdueReply }] of summaries) {
+    if (overdueStart) overdueStart.recordCount = startDates.filter((startBy) => startBy < date).length;
+    if (overdueReply)
+      overdueReply.recordCount = waitingItems.filter((item) => item.expectedDate < date).length;
+  }
 }
 
 /** Returns the summary of each date from minDate to maxDate that has one, assuming the data does not change. */
@@ -89,6 +104,17 @@ export function buildSummaries(
     const earlyStartDate = getEarlyStartDate(entry);
     if (earlyStartDate) addCause('earlyStart', entry.task.title, toDayIndex(earlyStartDate));
   }
-  for (const { dayIndex, task } of listDeficitDays(input)) addCause('deficit', task.title, dayIndex);
+  for (const { dayIndex, deficitHours, dueDate } of listDeficitDays(input)) {
+    if (dayIndex < minIndex || dayIndex > maxIndex) continue;
+    const date = fromDayIndex(dayIndex);
+    const involved = input.plan.entries.filter(({ task }) => task.dueDate >= date && task.dueDate <= dueDate);
+    const deficit = {
+      firstTitle: findLargestTask(involved).title,
+      recordCount: involved.length,
+      deficitHours,
+    };
+    summaries.set(date, { ...summaries.get(date), deficit });
+  }
+  countAllOverdue(input, summaries);
   return summaries;
 }

@@ -83,10 +83,17 @@ export function getTaskOutlook(plan: WorkloadPlan, taskId: string): TaskOutlook 
   const earlyStart = getEarlyStart(plan, entry);
   if (earlyStart) return { type: 'earlyStart', earlyStart };
 
-  const { bufferDays } = entry.task;
-  return bufferDays > 0 && entry.deadlineSlot > entry.slotBeforeDue - bufferDays
-    ? { type: 'usingBuffer' }
-    : null;
+  return isUsingBuffer(entry) ? { type: 'usingBuffer' } : null;
+}
+
+export function isUsingBuffer({ task, deadlineSlot, slotBeforeDue }: PlanEntry): boolean {
+  return task.bufferDays > 0 && deadlineSlot > slotBeforeDue - task.bufferDays;
+}
+
+/** Returns the task with the most remaining work. `entries` must not be empty. */
+export function findLargestTask(entries: readonly PlanEntry[]): Task {
+  return entries.reduce((largest, entry) => (entry.remainingUnits > largest.remainingUnits ? entry : largest))
+    .task;
 }
 
 /** Sums in integer units, so that a full day equals the daily focus hours exactly. */

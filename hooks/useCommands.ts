@@ -6,6 +6,9 @@ import { useToastStore } from '@/contexts/ToastContext';
 import type { CommitResult } from '@/store/appStore';
 import type { Command } from '@/store/draft';
 
+/** An action moves another button or row under the finger, which the second tap of a double tap would hit. */
+const DOUBLE_TAP_MS = 400;
+
 interface Feedback {
   message?: string;
   isUndoable?: boolean;
@@ -14,7 +17,7 @@ interface Feedback {
 interface Commands {
   /** Rejects when the commit fails. For forms, which show the error themselves. */
   commit: (command: Command, feedback?: Feedback) => Promise<void>;
-  /** Shows a toast when the commit fails, and resolves to whether it succeeded. */
+  /** Shows a toast when the commit fails, and resolves to whether the command was committed. */
   run: (command: Command, feedback?: Feedback) => Promise<boolean>;
   /** Shows the toast for a commit that was made without `commit` or `run`. */
   reportResult: (result: CommitResult, feedback?: Feedback) => void;
@@ -42,6 +45,10 @@ export function useCommands(): Commands {
     }
 
     async function run(command: Command, feedback?: Feedback): Promise<boolean> {
+      if (feedback?.isUndoable) {
+        if (performance.now() - toastStore.getState().lastActionTime < DOUBLE_TAP_MS) return false;
+        toastStore.setState({ lastActionTime: performance.now() });
+      }
       try {
         await commit(command, feedback);
         return true;

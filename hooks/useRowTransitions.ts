@@ -1,26 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, type RefObject } from 'react';
-import { LayoutAnimation } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useState, type RefObject } from 'react';
 
 import { ANIMATION_DURATION_MS } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
 
-const ROW_TRANSITION = LayoutAnimation.create(ANIMATION_DURATION_MS, 'easeInEaseOut', 'opacity');
-
-/** Eases rows in and out when the data changes. FlashList must suspend recycling for that render. */
-export function useRowTransitions<Item>(listRef: RefObject<FlashListRef<Item> | null>): void {
+/** Returns true for the length of a transition after each commit. FlashList suspends recycling for that render. */
+export function useRowTransitions<Item>(listRef: RefObject<FlashListRef<Item> | null>): boolean {
   const { state } = useSession().store;
   const isFocused = useIsFocused();
-  const isMotionReduced = useReducedMotion();
+  const [isTransitioning, setIsTransitioning] = useState(false);
 
   useEffect(() => {
-    if (!isFocused || isMotionReduced) return undefined;
+    if (!isFocused) return undefined;
     return state.subscribe(({ data }, previous) => {
-      if (data === previous.data) return;
+      if (data === previous.data || !previous.hasClosedTasks) return;
       listRef.current?.prepareForLayoutAnimationRender();
-      LayoutAnimation.configureNext(ROW_TRANSITION);
+      setIsTransitioning(true);
     });
-  }, [state, listRef, isFocused, isMotionReduced]);
+  }, [state, listRef, isFocused]);
+
+  useEffect(() => {
+    if (!isTransitioning) return undefined;
+    const timer = setTimeout(() => setIsTransitioning(false), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isTransitioning]);
+
+  return isTransitioning;
 }

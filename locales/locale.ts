@@ -42,7 +42,8 @@ function getFormatter(tag: string, options: Intl.DateTimeFormatOptions): Intl.Da
   let formatter = formatters.get(key);
   if (!formatter) {
     // The values formatted here are zoneless, and UTC applies no offset to them.
-    formatter = new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC', calendar: 'gregory' });
+    // The calendar is in the tag because Hermes on iOS ignores the `calendar` option.
+    formatter = new Intl.DateTimeFormat(`${tag}-u-ca-gregory`, { ...options, timeZone: 'UTC' });
     formatters.set(key, formatter);
   }
   return formatter;

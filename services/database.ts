@@ -13,14 +13,31 @@ export function getDatabaseDirectory(): Directory {
   return new Directory(Paths.document, 'SQLite');
 }
 
+function getArchiveName(suffix: string): string {
+  return `startline-${suffix}.db`;
+}
+
+function listDatabaseFiles(name: string): { file: File; fileSuffix: string }[] {
+  return DATABASE_FILE_SUFFIXES.map((fileSuffix) => ({
+    file: new File(getDatabaseDirectory(), name + fileSuffix),
+    fileSuffix,
+  })).filter(({ file }) => file.exists);
+}
+
+function renameDatabase(name: string, newName: string): void {
+  for (const { file, fileSuffix } of listDatabaseFiles(name)) file.rename(newName + fileSuffix);
+}
+
 export const database: DatabaseFile = {
   // A new connection, so that a retry does not receive the cached connection that failed.
   open: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
 
   async archive(suffix) {
-    for (const fileSuffix of DATABASE_FILE_SUFFIXES) {
-      const file = new File(getDatabaseDirectory(), DATABASE_NAME + fileSuffix);
-      if (file.exists) file.rename(`startline-${suffix}.db${fileSuffix}`);
-    }
+    renameDatabase(DATABASE_NAME, getArchiveName(suffix));
+  },
+
+  async unarchive(suffix) {
+    for (const { file } of listDatabaseFiles(DATABASE_NAME)) file.delete();
+    renameDatabase(getArchiveName(suffix), DATABASE_NAME);
   },
 };

@@ -14,6 +14,7 @@ jest.mock('expo-notifications', () => ({
   dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
@@ -30,7 +31,8 @@ function buildResponse(actionIdentifier: string) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  library.getPermissionsAsync.mockResolvedValue({ granted: true });
+  library.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  library.getNotificationChannelAsync.mockResolvedValue(null);
   library.getLastNotificationResponse.mockReturnValue(null);
 });
 
@@ -83,6 +85,11 @@ test.each([
 ])('%s has the right status', async (_name, permission, expected) => {
   library.getPermissionsAsync.mockResolvedValue(permission);
   expect(await createReminders().permissionStatus()).toBe(expected);
+});
+
+test('a blocked channel counts as denied on Android', async () => {
+  library.getNotificationChannelAsync.mockResolvedValue({ importance: Notifications.AndroidImportance.NONE });
+  expect(await createReminders().permissionStatus()).toBe({ ios: 'granted', android: 'denied' }[Platform.OS]);
 });
 
 test('the channel is created on Android only', async () => {

@@ -7,16 +7,21 @@ const CHANNEL_ID = 'reminders';
 const START_CATEGORY_ID = 'taskStart';
 const START_ACTION_ID = 'start';
 
-function toPermissionStatus(permission: Notifications.NotificationPermissionsStatus): PermissionStatus {
-  if (permission.granted || permission.ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL) {
-    return 'granted';
-  }
-  // A fresh Android 13+ install has the status "denied" with canAskAgain set.
-  return permission.canAskAgain ? 'undetermined' : 'denied';
+/** On Android the user can turn off the app's only channel while the permission stays granted. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
 }
 
 async function getPermissionStatus(): Promise<PermissionStatus> {
-  return toPermissionStatus(await Notifications.getPermissionsAsync());
+  // `status`, because on Android 13+ `granted` ignores the app's notification switch.
+  const { status, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+  if (status === 'granted' || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL) {
+    return (await isChannelBlocked()) ? 'denied' : 'granted';
+  }
+  // A fresh Android 13+ install has the status "denied" with canAskAgain set.
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 /** Local notifications only: nothing here requests a push token. */
@@ -58,7 +63,10 @@ export function createReminders(): Reminders {
 
     permissionStatus: getPermissionStatus,
 
-    requestPermission: async () => toPermissionStatus(await Notifications.requestPermissionsAsync()),
+    async requestPermission() {
+      await Notifications.requestPermissionsAsync();
+      return getPermissionStatus();
+    },
 
     async listScheduled() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();

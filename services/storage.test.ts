@@ -79,3 +79,15 @@ test('archive renames the database together with its write-ahead log', async () 
       .sort(),
   ).toEqual(['startline-42.db', 'startline-42.db-wal']);
 });
+
+test('unarchive puts the old database back and drops the new one’s log', async () => {
+  createFile(getDatabaseDirectory(), 'startline.db');
+  await database.archive('42');
+  for (const name of ['startline.db', 'startline.db-wal']) createFile(getDatabaseDirectory(), name);
+  await database.unarchive('42');
+  expect(
+    getDatabaseDirectory()
+      .list()
+      .map(({ name }) => name),
+  ).toEqual(['startline.db']);
+});

@@ -18,6 +18,8 @@ export interface DatabaseFile {
   open(): Promise<SqlConnection>;
   /** Renames the closed database, so that the next open creates a new one. Deletes nothing. */
   archive(suffix: string): Promise<void>;
+  /** Reverses archive, and discards the database created since. */
+  unarchive(suffix: string): Promise<void>;
 }
 
 export interface Clock {

@@ -10,7 +10,7 @@ import { countChangedRecords, countRecords, createEmptyDataset, type Dataset } f
 import { detectLanguage } from '@/locales/locale';
 import type { Services, SqlConnection } from '@/services/types';
 
-import { topUpOccurrences } from './commands/recurrences';
+import { generateMissingOccurrences } from './commands/recurrences';
 import { revertChanges } from './commands/undo';
 import { deriveFields } from './deriveFields';
 import { Draft, type Command } from './draft';
@@ -82,7 +82,7 @@ export class AppStore {
   }
 
   /** Returns what the command would change. Commits nothing. */
-  preview(command: Command): Promise<Draft> {
+  previewCommand(command: Command): Promise<Draft> {
     return this.enqueue(() => this.applyToDraft(command));
   }
 
@@ -92,7 +92,7 @@ export class AppStore {
     return this.enqueue(async () => {
       const draft = await this.applyToDraft(command);
       const movedCheckpointCount = deriveFields(draft);
-      topUpOccurrences(draft);
+      generateMissingOccurrences(draft);
       if (countRecords(draft.data) > countRecords(draft.base)) assertRecordLimit(draft.data);
 
       const changedRecordCount = countChangedRecords(draft.getChanges());

@@ -6,7 +6,7 @@ import { getComparableData, readDatabase, TestPhone } from '@/test/TestPhone';
 import { reviewCheckpoint } from './commands/checkpoints';
 import { saveProject } from './commands/projects';
 import { updateSettings } from './commands/settings';
-import { deleteTasks, editTask } from './commands/tasks';
+import { changeTaskStatus, deleteTasks, editTask } from './commands/tasks';
 import { markReceived } from './commands/waitingItems';
 import { previewImport, readBackup } from './importData';
 
@@ -108,6 +108,18 @@ test('the preview counts what Merge adds and updates and what Replace removes', 
     mergeAddedCount: 1,
     mergeUpdatedCount: 1,
     replaceRemovedCount: 1,
+    replaceRevertedCount: 0,
+  });
+});
+
+test('the preview counts newer edits that Replace undoes, and not occurrences that it generates again', async () => {
+  await phone.addTask('series', { frequency: 'weekly' });
+  const backup = await readBackup(createMemoryFile(phone.exportBytes()));
+  await phone.resumeAt('2027-02-11');
+  await phone.execute(changeTaskStatus('series', 'complete'));
+  expect((await previewImport(phone.session.store, backup)).tasks).toMatchObject({
+    replaceRemovedCount: 0,
+    replaceRevertedCount: 1,
   });
 });
 

@@ -4,7 +4,9 @@ import { mapTables, type TableName, type UserData } from '@/domain/dataset';
 import type { ReadableFile, Services } from '@/services/types';
 
 import { openStore, type AppStore, type CommitResult } from './appStore';
-import { mergeBackup, replaceWithBackup } from './commands/import';
+import { mergeBackup } from './commands/merge';
+import { generateMissingOccurrences } from './commands/recurrences';
+import { replaceWithBackup } from './commands/replace';
 import { pruneSnapshots, writeSnapshot } from './snapshots';
 
 export type ImportMode = 'merge' | 'replace';
@@ -14,6 +16,8 @@ export interface TablePreview {
   mergeAddedCount: number;
   mergeUpdatedCount: number;
   replaceRemovedCount: number;
+  /** Records that were edited after the file's version of them. */
+  replaceRevertedCount: number;
 }
 
 export type ImportPreview = Record<TableName, TablePreview>;
@@ -25,7 +29,12 @@ export async function readBackup(file: ReadableFile, onProgress?: ProgressCallba
 }
 
 export async function previewImport(store: AppStore, backup: Backup): Promise<ImportPreview> {
-  const draft = await store.preview(mergeBackup(backup));
+  const draft = await store.previewCommand(mergeBackup(backup));
+  // Occurrences that Replace would generate again do not count as removed.
+  const { data: replaced } = await store.previewCommand((replaceDraft) => {
+    replaceWithBackup(backup)(replaceDraft);
+    generateMissingOccurrences(replaceDraft);
+  });
   return mapTables((table) => {
     const localRecords = draft.base[table];
     const { upserted } = draft.getTableChanges(table);
@@ -34,7 +43,10 @@ export async function previewImport(store: AppStore, backup: Backup): Promise<Im
       fileCount: backup[table].size,
       mergeAddedCount: upserted.length - mergeUpdatedCount,
       mergeUpdatedCount,
-      replaceRemovedCount: [...localRecords.keys()].filter((id) => !backup[table].has(id)).length,
+      replaceRemovedCount: [...localRecords.keys()].filter((id) => !replaced[table].has(id)).length,
+      replaceRevertedCount: [...localRecords.values()].filter(
+        ({ id, updatedAt }) => updatedAt > (replaced[table].get(id)?.updatedAt ?? updatedAt),
+      ).length,
     };
   });
 }
@@ -65,13 +77,24 @@ export async function importBackup(
   }
 }
 
-/** Renames a database that cannot be opened, and creates a new one that holds `data`. */
-export async function recreateDatabase(services: Services, data: UserData): Promise<void> {
-  await services.database.archive(String(services.clock.getTime()));
+async function createDatabase(services: Services, data: UserData): Promise<void> {
   const store = await openStore(services);
   try {
     await store.execute(replaceWithBackup(data));
   } finally {
     await store.close();
+  }
+}
+
+/** Renames a database that cannot be opened, and creates a new one that holds `data`. */
+export async function recreateDatabase(services: Services, data: UserData): Promise<void> {
+  const suffix = String(services.clock.getTime());
+  await services.database.archive(suffix);
+  try {
+    await createDatabase(services, data);
+  } catch (error) {
+    // An empty database would open normally at the next launch and hide the problem.
+    await services.database.unarchive(suffix);
+    throw error;
   }
 }

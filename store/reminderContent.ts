@@ -22,13 +22,13 @@ export interface ReminderRequest {
   hasStartAction: boolean;
 }
 
-function formatSummary(summary: Summary, { t }: Locale): string {
+function formatSummary(summary: Summary, { t, formatHours }: Locale): string {
   return SUMMARY_CAUSES.flatMap((cause) => {
     if (!summary[cause]) return [];
-    const { firstTitle, recordCount } = summary[cause];
+    const { firstTitle, recordCount, deficitHours = 0 } = summary[cause];
     const title = truncateText(firstTitle);
     const titles = recordCount > 1 ? t('common.andMore', { title, count: recordCount - 1 }) : title;
-    return `${t(`reminder.summaryCause.${cause}`)}: ${titles}`;
+    return `${t(`reminder.summaryCause.${cause}`, { hours: deficitHours && formatHours(deficitHours) })}: ${titles}`;
   }).join('\n');
 }
 
@@ -80,12 +80,12 @@ export function computeReminders(
 
   const requests = upcoming.map((reminder, index) => {
     const { title, body } = formatReminder(reminder, locale);
-    const isLastBeforeGap = isTruncated && index === upcoming.length - 1;
+    const isLastOfTruncated = isTruncated && index === upcoming.length - 1;
     return {
       id: getReminderId(reminder),
       fireAt: toInstant({ date: reminder.date, time: reminderTime }, state.timeZone),
       title,
-      body: isLastBeforeGap ? `${body}\n${locale.t('reminder.openApp')}` : body,
+      body: isLastOfTruncated ? `${body}\n${locale.t('reminder.openApp')}` : body,
       hasStartAction: reminder.kind === 'start',
     };
   });

@@ -77,7 +77,7 @@ const step: fc.Arbitrary<Step> = fc.oneof(
       phone.services.clock.offsetMs += hourCount * HOUR_MS;
       phone.services.clock.timeZone = timeZone;
       // A warm start leaves due reminders undelivered, as an inexact alarm can.
-      if (!isColdStart) return phone.session.refresh();
+      if (!isColdStart) return phone.session.refreshState();
       phone.services.reminders.fireDue();
       return phone.relaunch();
     }),

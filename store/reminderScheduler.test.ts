@@ -166,7 +166,7 @@ describe('permission', () => {
     phone.services.reminders.promptResult = 'denied';
     await phone.addTask('task');
     phone.services.reminders.permission = 'granted';
-    await phone.session.refresh();
+    await phone.session.refreshState();
     expect(phone.listReminders('start')).toEqual(['start:task 2027-01-18 09:00']);
   });
 });
@@ -200,6 +200,14 @@ describe('summaries', () => {
     );
   });
 
+  test('a line also counts replies that have been overdue for more than 7 days', async () => {
+    await phone.addWaitingItem('old', { subject: 'Quote', expectedDate: '2027-01-12' });
+    await phone.addWaitingItem('recent');
+    expect(phone.services.reminders.pending.get('summary:2027-01-22')?.body).toBe(
+      'Reply overdue: Contract and 1 more',
+    );
+  });
+
   test('an earlier recommended start produces one', async () => {
     await phone.addTask('a', { title: 'Essay', effortHours: 8 });
     await phone.addTask('b', { title: 'Slides', effortHours: 8 });
@@ -224,6 +232,10 @@ describe('summaries', () => {
         '03-25',
         '03-26',
       ]);
+    });
+
+    test('name the hours missing on that day', () => {
+      expect(phone.services.reminders.pending.get('summary:2027-03-17')?.body).toBe('8\u00A0h short: Report');
     });
 
     test('are not extended by opening the app', async () => {

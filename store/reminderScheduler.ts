@@ -27,7 +27,7 @@ export class ReminderScheduler {
     this.waitingSync ??= this.enqueue(async () => {
       await yieldToEventLoop();
       this.waitingSync = null;
-      await this.logFailure('Reminder synchronisation failed', () => this.reconcile());
+      await this.logFailure('Reminder synchronisation failed', () => this.reconcileReminders());
     });
     return this.waitingSync;
   }
@@ -64,7 +64,7 @@ export class ReminderScheduler {
     this.labelLanguage = language;
   }
 
-  private async reconcile(): Promise<void> {
+  private async reconcileReminders(): Promise<void> {
     const { reminders } = this.store.services;
     const permission = await reminders.permissionStatus();
     this.store.state.setState({ permission });

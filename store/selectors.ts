@@ -89,6 +89,11 @@ export const selectUsedNames = createSelector([selectWaitingItemsById], (items) 
 
 export const selectPlan = createSelector([selectOpenTasks, selectCalendar, selectNow], planWorkload);
 
+export const selectPlanEntriesById = createSelector(
+  [selectPlan],
+  ({ entries }) => new Map(entries.map((entry) => [entry.task.id, entry])),
+);
+
 export const selectDeficits = createSelector([selectPlan], listDeficits);
 
 export const selectHomeSections = createSelector(

@@ -26,11 +26,11 @@ export class Session {
 
   /** Commits a user's command. Reminders follow in the background and cannot fail the commit. */
   execute(command: Command): Promise<CommitResult> {
-    return this.followCommit(this.store.execute(command));
+    return this.synchronizeAfterCommit(this.store.execute(command));
   }
 
   /** Synchronises reminders after `commit`, and asks for permission once the data can produce any. */
-  async followCommit(commit: Promise<CommitResult>): Promise<CommitResult> {
+  async synchronizeAfterCommit(commit: Promise<CommitResult>): Promise<CommitResult> {
     const result = await commit;
     const { data, permission } = this.store.getState();
     const hasReminderSource = result.changedRecordCount > 0 && data.tasks.size + data.waitingItems.size > 0;
@@ -48,9 +48,9 @@ export class Session {
     await this.store.getCompleteData();
     if (this.isClosed) return;
     this.unsubscribeFromForeground = device.subscribeToForeground((isForeground) => {
-      void (isForeground ? this.refresh() : this.runMaintenance('Daily snapshot', writeDailySnapshot));
+      void (isForeground ? this.refreshState() : this.runMaintenance('Daily snapshot', writeDailySnapshot));
     });
-    await this.refresh();
+    await this.refreshState();
     await this.runMaintenance('Clearing temporary files', () => files.clearTemporaryFiles());
   }
 
@@ -65,7 +65,7 @@ export class Session {
   }
 
   /** Runs at launch, on foreground, and when the date or the time zone changes. */
-  async refresh(): Promise<void> {
+  async refreshState(): Promise<void> {
     this.store.refreshEnvironment();
     this.scheduleMinuteTick();
     await Promise.all([
@@ -97,7 +97,7 @@ export class Session {
       () => {
         this.store.refreshEnvironment();
         const state = this.store.getState();
-        if (state.now.date !== now.date || state.timeZone !== timeZone) void this.refresh();
+        if (state.now.date !== now.date || state.timeZone !== timeZone) void this.refreshState();
         else this.scheduleMinuteTick();
       },
       MINUTE_MS - (this.store.services.clock.getTime() % MINUTE_MS),

@@ -123,7 +123,7 @@ export class TestPhone {
   /** Moves the clock and brings the app to the foreground. */
   async resumeAt(date: string, time?: string): Promise<void> {
     this.setClock(date, time);
-    await this.session.refresh();
+    await this.session.refreshState();
   }
 
   /** Returns `<id> <local date> <local time>` of each pending reminder whose id starts with `prefix`. */
@@ -143,7 +143,7 @@ export class TestPhone {
 
   async importBytes(bytes: Uint8Array, mode: ImportMode) {
     const backup = await readBackup(createMemoryFile(bytes));
-    const result = await this.session.followCommit(importBackup(this.session.store, backup, mode));
+    const result = await this.session.synchronizeAfterCommit(importBackup(this.session.store, backup, mode));
     await this.waitForReminders();
     return result;
   }

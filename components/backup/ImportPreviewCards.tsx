@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconLabel } from '@/components/ui/IconLabel';
-import { Spacing } from '@/constants/theme';
+import { Spacing, type Tone } from '@/constants/theme';
 import { useLocale } from '@/contexts/LocaleContext';
 import { TABLE_NAMES, type TableName } from '@/domain/dataset';
 import { useInstantFormatter } from '@/hooks/useInstantFormatter';
@@ -26,7 +26,8 @@ export function ImportPreviewCards({
     DISPLAY_ORDER.filter((table) => preview[table][key] > 0)
       .map((table) => t(`backup.count.${table}`, { count: preview[table][key] }))
       .join(', ') || t('backup.nothing');
-  const removesRecords = TABLE_NAMES.some((table) => preview[table].replaceRemovedCount > 0);
+  const getLossTone = (key: keyof TablePreview): Tone =>
+    TABLE_NAMES.some((table) => preview[table][key] > 0) ? 'critical' : 'subtext';
 
   return (
     <>
@@ -47,8 +48,13 @@ export function ImportPreviewCards({
         <AppText preset="title">{t('backup.replaceHeading')}</AppText>
         <IconLabel
           icon="remove"
-          tone={removesRecords ? 'critical' : 'subtext'}
+          tone={getLossTone('replaceRemovedCount')}
           text={t('backup.removes', { counts: formatCounts('replaceRemovedCount') })}
+        />
+        <IconLabel
+          icon="undo"
+          tone={getLossTone('replaceRevertedCount')}
+          text={t('backup.reverts', { counts: formatCounts('replaceRevertedCount') })}
         />
         <IconLabel icon="settings" text={t('backup.replacesSettings')} />
       </Card>

@@ -60,7 +60,7 @@ export function useImport(file: ReadableFile): ImportFlow {
     const reportProgress = createProgressReporter('importing', setState);
     try {
       await reportProgress(0);
-      return await session.followCommit(importBackup(store, state.backup, mode, reportProgress));
+      return await session.synchronizeAfterCommit(importBackup(store, state.backup, mode, reportProgress));
     } catch (error) {
       store.services.logError(`Import in mode ${mode} failed`, error);
       setState({ ...state, error });

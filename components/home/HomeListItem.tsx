@@ -11,18 +11,16 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/Headings';
 import type { IconName } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
-import { IconLabel } from '@/components/ui/IconLabel';
 import { TIMELINE_NODE_SIZE, TimelineConnector } from '@/components/ui/TimelineConnector';
 import { WaitingRow } from '@/components/waiting/WaitingRow';
-import { formatEarlyStartReason } from '@/components/workload/workloadText';
 import type { Tone } from '@/constants/theme';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useAppState } from '@/contexts/SessionContext';
 import type { Checkpoint, Task } from '@/domain/records';
-import { findCompetingTask } from '@/domain/workloadQueries';
-import { selectOpenTasks, selectPlan } from '@/store/selectors';
+import { selectOpenTasks } from '@/store/selectors';
 
 import type { HomeItem, HomeSectionId } from './homeItems';
+import { PlanNote } from './PlanNote';
 
 const SECTION_ICONS: Record<HomeSectionId, { icon: IconName; tone: Tone }> = {
   startToday: { icon: 'play-arrow', tone: 'accent' },
@@ -48,18 +46,6 @@ function TimelineHeader({
         detail={section === 'comingUp' ? undefined : itemCount}
       />
     </TimelineConnector>
-  );
-}
-
-function EarlyStartReason({ task }: { task: Task }): ReactElement {
-  const locale = useLocale();
-  const competingTask = useAppState((state) => findCompetingTask(selectPlan(state), task));
-  return (
-    <IconLabel
-      icon="call-merge"
-      numberOfLines={3}
-      text={formatEarlyStartReason(task, competingTask, locale)}
-    />
   );
 }
 
@@ -104,7 +90,7 @@ export function HomeListItem({ item }: { item: HomeItem }): ReactElement {
     <TimelineConnector>
       {item.type === 'task' && (
         <TaskRow task={item.task} showsStart={item.section === 'comingUp'}>
-          {item.section === 'startEarly' && <EarlyStartReason task={item.task} />}
+          <PlanNote task={item.task} />
         </TaskRow>
       )}
       {item.type === 'checkpoint' && <CheckpointTaskRow task={item.task} checkpoint={item.checkpoint} />}

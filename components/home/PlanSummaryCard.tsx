@@ -28,7 +28,7 @@ export function PlanSummaryCard(): ReactElement | null {
   const today = useAppState(selectToday);
   const plan = useAppState(selectPlan);
   const calendar = useAppState(selectCalendar);
-  const [deficit] = useAppState(selectDeficits);
+  const deficit = useAppState(selectDeficits).at(-1);
   if (plan.entries.length === 0) return null;
 
   const days = listDates(today, DAYS_PER_WEEK).map((date) => getWorkloadDay(plan, calendar, date));
@@ -52,13 +52,22 @@ export function PlanSummaryCard(): ReactElement | null {
     <Touchable onPress={() => navigation.navigate('Workload')} style={styles.card}>
       <Column gap={2} style={styles.summary}>
         <Eyebrow text={t('home.todaysPlan')} color="onBrandSubtext" />
-        <AppText preset="screenTitle" color="onBrand">
-          {roundHours(todayHours)}
-          <AppText preset="title" color="onBrand">
-            {` ${t('home.ofHours', { hours: formatHours(calendar.focusHoursPerDay) })}`}
+        {days[0]!.isWorkDay ? (
+          <AppText preset="screenTitle" color="onBrand">
+            {roundHours(todayHours)}
+            <AppText preset="title" color="onBrand">
+              {` ${t('home.ofHours', { hours: formatHours(calendar.focusHoursPerDay) })}`}
+            </AppText>
           </AppText>
-        </AppText>
-        <AppText preset="caption" color="onBrandSubtext">
+        ) : (
+          <AppText preset="screenTitle" color="onBrand">
+            {t('workload.dayOff')}
+          </AppText>
+        )}
+        <AppText
+          preset={deficit ? 'captionBold' : 'caption'}
+          color={deficit ? 'onBrandCritical' : 'onBrandSubtext'}
+        >
           {formatStatus()}
         </AppText>
       </Column>

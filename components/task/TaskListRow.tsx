@@ -46,6 +46,7 @@ export function TaskListRow({ task, onPress, ...rowProps }: TaskListRowProps): R
   return (
     <ListRow
       title={task.title}
+      titleIcon={task.recurrenceId ? 'repeat' : undefined}
       color={color}
       onPress={onPress ?? (() => navigation.navigate('TaskDetail', { taskId: task.id }))}
       longPressAction={getLongPressAction(task)}

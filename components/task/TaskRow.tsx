@@ -38,11 +38,12 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
   const dueWarning = formatDueWarning(task, now, locale);
 
   function getSubtitleParts(): [emphasis: string | null, text: string] {
-    if (dueWarning) return [dueWarning, formatDueDateTime(task, locale)];
+    const start = showsStart && task.status === 'not_started' ? formatStart(task, now, locale) : null;
+    const hasStartPassed = task.startBy < now.date;
+    if (dueWarning) return [dueWarning, start && !hasStartPassed ? start : formatDueDateTime(task, locale)];
     const due = formatDue(task, locale);
-    if (!showsStart || task.status !== 'not_started') return [null, `${due} · ${formatEffort(task, locale)}`];
-    const start = formatStart(task, now, locale);
-    return task.startBy < now.date ? [start, due] : [null, `${start} · ${due}`];
+    if (!start) return [null, `${due} · ${formatEffort(task, locale)}`];
+    return hasStartPassed ? [start, due] : [null, `${start} · ${due}`];
   }
   const [emphasis, text] = getSubtitleParts();
 

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Spacing } from '@/constants/theme';
 import { useRowTransitions } from '@/hooks/useRowTransitions';
 
+import { ListCell, ListTransitionContext } from './ListCell';
+
 interface ListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -24,25 +26,28 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, getKey, getType, renderItem, header, footer, empty } = props;
   const listRef = useRef<FlashListRef<Item>>(null);
   const { bottom } = useSafeAreaInsets();
-  useRowTransitions(listRef);
+  const isTransitioning = useRowTransitions(listRef);
   const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={getKey}
-      getItemType={getType}
-      renderItem={renderRow}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={header && styles.header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={empty}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: Spacing.md, paddingBottom: bottom + Spacing.xl }}
-    />
+    <ListTransitionContext value={isTransitioning}>
+      <FlashList
+        CellRendererComponent={ListCell}
+        ref={listRef}
+        data={items}
+        keyExtractor={getKey}
+        getItemType={getType}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={header && styles.header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={empty}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: Spacing.md, paddingBottom: bottom + Spacing.xl }}
+      />
+    </ListTransitionContext>
   );
 }
 

@@ -7,7 +7,8 @@ import { createStyles, useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
 import { getSurfaceStyle } from './Card';
-import { Column } from './Stack';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
 export const ROW_GAP = Spacing.sm;
@@ -21,6 +22,8 @@ export interface RowAction {
 
 interface ListRowProps {
   title: string;
+  /** Shown after the title. */
+  titleIcon?: IconName;
   subtitle: ReactNode;
   /** Colour of the leading bar. Without it, the bar is neutral. */
   color?: string;
@@ -39,6 +42,7 @@ interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactElement {
   const {
     title,
+    titleIcon,
     subtitle,
     color,
     trailing,
@@ -73,9 +77,12 @@ export function ListRow(props: ListRowProps): ReactElement {
         >
           <View style={[styles.bar, { backgroundColor: color ?? colors.marker }]} />
           <Column fill gap={2}>
-            <AppText preset="title" numberOfLines={2}>
-              {title}
-            </AppText>
+            <Row gap={Spacing.xs}>
+              <AppText preset="title" numberOfLines={2} style={styles.title}>
+                {title}
+              </AppText>
+              {titleIcon && <Icon name={titleIcon} size={14} color="subtext" />}
+            </Row>
             <AppText preset="caption" color="subtext">
               {subtitle}
             </AppText>
@@ -100,6 +107,7 @@ const useStyles = createStyles((theme) => ({
     paddingVertical: 11,
     paddingHorizontal: Spacing.ms,
   },
+  title: { flexShrink: 1 },
   bar: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
   stackedTrailing: { alignItems: 'flex-start', marginTop: Spacing.xs },
 }));

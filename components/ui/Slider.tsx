@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { PERCENT_RANGE } from '@/constants/limits';
 import { MIN_TOUCH_SIZE, PALETTES } from '@/constants/theme';
+import { useLocale } from '@/contexts/LocaleContext';
 import { createStyles } from '@/contexts/ThemeContext';
 
 import { ProgressBar } from './ProgressBar';
@@ -26,6 +27,7 @@ function snapToStep(percent: number): number {
 
 export function Slider({ label, percent, onChange, onCommit }: SliderProps): ReactElement {
   const styles = useStyles();
+  const { t } = useLocale();
   const [width, setWidth] = useState(0);
   const toPercent = (x: number): number => snapToStep(((x - THUMB_SIZE / 2) / (width - THUMB_SIZE)) * max);
 
@@ -46,12 +48,16 @@ export function Slider({ label, percent, onChange, onCommit }: SliderProps): Rea
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives the adjustable trait only for this spelling, not for role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={percent}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        accessibilityActions={[
+          { name: 'increment', label: t('common.increase', { label }) },
+          { name: 'decrement', label: t('common.decrease', { label }) },
+        ]}
         onAccessibilityAction={({ nativeEvent }) =>
           onCommit(snapToStep(percent + (nativeEvent.actionName === 'increment' ? step : -step)))
         }

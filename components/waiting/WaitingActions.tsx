@@ -13,17 +13,20 @@ import type { WaitingItem } from '@/domain/records';
 import { useCommands } from '@/hooks/useCommands';
 import { useDeviceAction } from '@/hooks/useDeviceAction';
 import { markReceived, reopenWaitingItem } from '@/store/commands/waitingItems';
+import type { Command } from '@/store/draft';
 
 import { FollowUpSheet } from './FollowUpSheet';
 import { formatFollowUpMessage } from './waitingText';
 
 interface WaitingActionsProps {
   item: WaitingItem;
+  /** Runs before each status action, which is cancelled when this resolves to false. */
+  beforeChange?: () => Promise<boolean>;
   /** Called after each status action with whether it was committed. */
   onResult?: (isCommitted: boolean) => void;
 }
 
-export function WaitingActions({ item, onResult }: WaitingActionsProps): ReactElement {
+export function WaitingActions({ item, beforeChange, onResult }: WaitingActionsProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { sharing } = useServices();
@@ -34,11 +37,16 @@ export function WaitingActions({ item, onResult }: WaitingActionsProps): ReactEl
 
   const shareMessage = (): void =>
     runDeviceAction(() => sharing.shareText(formatFollowUpMessage(item, locale)));
+  const changeStatus = async (command: Command, message: string): Promise<void> => {
+    if (beforeChange && !(await beforeChange())) return;
+    const isCommitted = await run(command, { message, isUndoable: true });
+    onResult?.(isCommitted);
+  };
   const handleReopen = (): Promise<void> =>
-    run(reopenWaitingItem(item.id), { message: t('toast.waitingReopened'), isUndoable: true }).then(onResult);
-  const handleReceived = (): Promise<void> =>
-    run(markReceived(item.id), { message: t('toast.received'), isUndoable: true }).then(onResult);
+    changeStatus(reopenWaitingItem(item.id), t('toast.waitingReopened'));
+  const handleReceived = (): Promise<void> => changeStatus(markReceived(item.id), t('toast.received'));
   const handleFollowUp = async (): Promise<void> => {
+    if (beforeChange && !(await beforeChange())) return;
     const isSaved = await showOverlay<boolean>((close) => (
       <FollowUpSheet item={item} onSaved={() => close(true)} />
     ));

@@ -4,12 +4,13 @@ import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useAppState } from '@/contexts/SessionContext';
 import { truncateText } from '@/domain/text';
+import { findLargestTask } from '@/domain/workloadQueries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { selectDeficits, selectPlan } from '@/store/selectors';
 
 import { formatDeficit } from './workloadText';
 
-/** Names the first deficit and leads to the tasks involved. Renders nothing when all work fits. */
+/** Names the total deficit and leads to the tasks involved. Renders nothing when all work fits. */
 export function DeficitNotice(): ReactElement | null {
   const locale = useLocale();
   const { t } = locale;
@@ -20,19 +21,16 @@ export function DeficitNotice(): ReactElement | null {
   const last = deficits.at(-1);
   if (!first || !last) return null;
 
-  const title = truncateText(entries[first.entryCount - 1]!.task.title);
-  const titles = first.entryCount > 1 ? t('common.andMore', { title, count: first.entryCount - 1 }) : title;
-  const total =
-    last !== first &&
-    last.hasUsableDay &&
-    t('workload.deficitTotal', { deficit: formatDeficit(last, locale) });
+  const title = truncateText(findLargestTask(entries.slice(0, last.entryCount)).title);
+  const titles = last.entryCount > 1 ? t('common.andMore', { title, count: last.entryCount - 1 }) : title;
+  const earliest = first !== last && t('workload.earliestDeficit', { deficit: formatDeficit(first, locale) });
 
   return (
     <Notice
       tone="critical"
       icon="error-outline"
-      title={formatDeficit(first, locale)}
-      message={[titles, total].filter(Boolean).join('\n')}
+      title={formatDeficit(last, locale)}
+      message={[titles, earliest].filter(Boolean).join('\n')}
       onPress={() => navigation.navigate('Deficit')}
     />
   );

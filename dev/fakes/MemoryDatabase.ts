@@ -7,7 +7,7 @@ const sqlJs = initSqlJs();
 export class MemoryDatabase implements DatabaseFile {
   /** Called before each statement. A test throws from it to simulate a failure. */
   beforeStatement: (source: string) => void = () => undefined;
-  archiveCount = 0;
+  readonly archived = new Map<string, Database>();
 
   private initialBytes: Uint8Array | undefined;
   private database: Database | undefined;
@@ -41,9 +41,16 @@ export class MemoryDatabase implements DatabaseFile {
     };
   }
 
-  async archive(): Promise<void> {
-    this.archiveCount++;
+  async archive(suffix: string): Promise<void> {
+    this.archived.set(suffix, await this.getDatabase());
+    this.database = undefined;
+    this.initialBytes = undefined;
+  }
+
+  async unarchive(suffix: string): Promise<void> {
     this.dispose();
+    this.database = this.archived.get(suffix);
+    this.archived.delete(suffix);
   }
 
   /** Frees the WebAssembly memory and discards the content. */

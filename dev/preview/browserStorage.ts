@@ -4,10 +4,19 @@ import { openDatabaseAsync } from 'expo-sqlite';
 const DATABASE_NAME_KEY = 'databaseName';
 const SNAPSHOT_CACHE_NAME = 'snapshots';
 
+function getDatabaseName(): string {
+  return localStorage.getItem(DATABASE_NAME_KEY) ?? 'startline.db';
+}
+
 /** The real expo-sqlite. Its web build cannot rename a file, so archive switches to a new name. */
 export const browserDatabase: DatabaseFile = {
-  open: () => openDatabaseAsync(localStorage.getItem(DATABASE_NAME_KEY) ?? 'startline.db'),
-  archive: async (suffix) => localStorage.setItem(DATABASE_NAME_KEY, `startline-${suffix}.db`),
+  open: () => openDatabaseAsync(getDatabaseName()),
+  async archive(suffix) {
+    localStorage.setItem(`archive-${suffix}`, getDatabaseName());
+    localStorage.setItem(DATABASE_NAME_KEY, `startline-${suffix}.db`);
+  },
+  unarchive: async (suffix) =>
+    localStorage.setItem(DATABASE_NAME_KEY, localStorage.getItem(`archive-${suffix}`)!),
 };
 
 export const browserSnapshotFiles: SnapshotFiles = {

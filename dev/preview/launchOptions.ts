@@ -2,7 +2,7 @@ import { createEmptyDataset } from '@/domain/dataset';
 import type { Settings } from '@/domain/records';
 import type { PermissionStatus, Services } from '@/services/types';
 import { openStore } from '@/store/appStore';
-import { replaceWithBackup } from '@/store/commands/import';
+import { replaceWithBackup } from '@/store/commands/replace';
 
 import { addGeneratedData, type DataProfile } from '../sample/generatedData';
 import { addSampleData } from '../sample/sampleData';

@@ -24,6 +24,7 @@ export const backup = {
     replace: 'Replace',
     replaceHeading: 'Replace goes back to exactly this backup',
     removes: 'Removes: {{counts}}',
+    reverts: 'Undoes changes to: {{counts}}',
     replacesSettings: 'Also restores your settings',
     replaceTitle: 'Replace everything?',
     replaceMessage:
@@ -73,8 +74,8 @@ export const backup = {
       checkpoints_one: '1 checkpoint',
       waitingItems: '{{count}} waiting items',
       waitingItems_one: '1 waiting item',
-      nonWorkingDays: '{{count}} periods off',
-      nonWorkingDays_one: '1 period off',
+      nonWorkingDays: '{{count}} days-off entries',
+      nonWorkingDays_one: '1 days-off entry',
     },
     field: {
       id: 'ID',

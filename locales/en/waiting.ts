@@ -28,7 +28,7 @@ export const waiting = {
     daysLate: '{{count}} days late',
     daysLate_one: '1 day late',
     followUpCount: 'followed up {{count}} times',
-    followUpCount_one: 'followed up 1 time',
+    followUpCount_one: 'followed up once',
     followedUp: 'Followed up',
     followUpTitle: 'When do you expect a reply now?',
     received: 'Received',

@@ -35,7 +35,7 @@ export const common: Translation<typeof english> = {
   unit: {
     hour: '시간',
     hours: '{{value, number}}시간',
-    hoursShort: '{{value}}h',
+    hoursShort: '{{value}}',
     day: '일',
   },
   tab: {
@@ -63,7 +63,7 @@ export const common: Translation<typeof english> = {
     archive: '할 일을 보관했어요',
     unarchive: '보관을 해제했어요',
     saved: '저장했어요',
-    savedWithStart: '저장했어요. 시작일은 {{date}}',
+    savedWithStart: '저장했어요 · 시작일 {{date}}',
     taskDeleted: '할 일을 삭제했어요',
     skipped: '{{count}}회 건너뛰었어요',
     repeatStopped: '반복을 중단했어요',

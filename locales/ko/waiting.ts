@@ -6,7 +6,7 @@ export const waiting: Translation<typeof english> = {
     subtitle: '기다리는 회신 {{count}}건',
     subtitle_zero: '기다리는 회신 없음',
     filter: { waiting: '대기 중', received: '회신 받음' },
-    group: { overdue: '회신 지연', dueSoon: '곧 예정', later: '나중에', received: '회신 받음' },
+    group: { overdue: '회신 지연', dueSoon: '이틀 이내', later: '그 이후', received: '회신 받음' },
     empty: {
       waiting: {
         title: '기다리는 회신이 없어요',
@@ -32,7 +32,7 @@ export const waiting: Translation<typeof english> = {
     followedUp: '다시 연락함',
     followUpTitle: '회신은 언제쯤 올까요?',
     received: '회신 받음',
-    sendMessage: '확인 메시지 보내기',
+    sendMessage: '다시 연락하기',
     message:
       '안녕하세요. {{date}}에 말씀드린 “{{subject}}” 건으로 연락드립니다. 언제쯤 회신을 받을 수 있을지 알려 주시면 감사하겠습니다.',
     deleteTitle: '회신 대기를 삭제할까요?',

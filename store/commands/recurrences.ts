@@ -1,5 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import type { CalendarDate } from '@/domain/calendarDate';
+import { indexById } from '@/domain/collections';
 import type { Frequency, Recurrence, Task } from '@/domain/records';
 import {
   getOccurrenceDueDate,
@@ -10,8 +11,12 @@ import {
 import { getTemplate, isOpen } from '@/domain/task';
 
 import type { Command, Draft } from '../draft';
-import { putCheckpointsFromTemplates, readCheckpointTemplates } from './checkpointTemplates';
-import { removeCheckpointsOfTasks, removeTasks, skipTasks } from './deletion';
+import {
+  keepCheckpointPositions,
+  putCheckpointsFromTemplates,
+  readCheckpointTemplates,
+} from './checkpointTemplates';
+import { addSkippedIndexes, removeCheckpointsOfTasks, removeTasks, skipTasks } from './deletion';
 
 export type EditScope = 'single' | 'following';
 
@@ -21,7 +26,7 @@ export interface RepeatRule {
 }
 
 /** Stores the occurrences that each recurrence is missing. */
-export function topUpOccurrences(draft: Draft): void {
+export function generateMissingOccurrences(draft: Draft): void {
   const calendar = draft.createCalendar();
   for (const recurrence of draft.data.recurrences.values()) {
     const tasks = listMissingOccurrences(recurrence, draft.data.tasks, calendar, draft.context.today);
@@ -42,13 +47,6 @@ function isNotStarted(task: Task): boolean {
   return task.status === 'not_started';
 }
 
-/** Started tasks keep their checkpoints, which may hold reviews. */
-function replaceCheckpoints(draft: Draft, recurrence: Recurrence, tasks: readonly Task[]): void {
-  const notStartedTasks = tasks.filter(isNotStarted);
-  removeCheckpointsOfTasks(draft, new Set(notStartedTasks.map((task) => task.id)));
-  putCheckpointsFromTemplates(draft, recurrence, notStartedTasks);
-}
-
 /** Rewrites open occurrences from their recurrence, and removes the not-started ones past its end date. */
 export function applyRecurrence(
   draft: Draft,
@@ -56,21 +54,29 @@ export function applyRecurrence(
   occurrences: readonly Occurrence[],
   resetsDueDates: boolean,
 ): void {
-  const keptTasks: Task[] = [];
+  const rewrittenTasks: Task[] = [];
   const endedTasks: Task[] = [];
   for (const occurrence of occurrences.filter(isOpen)) {
-    const { occurrenceIndex } = occurrence;
-    const isRescheduled = resetsDueDates && occurrenceIndex > recurrence.anchorIndex;
-    const dueDate = isRescheduled ? getOccurrenceDueDate(recurrence, occurrenceIndex) : occurrence.dueDate;
-    if (dueDate <= (recurrence.endDate ?? LIMITS.maxDate)) {
-      keptTasks.push({ ...occurrence, ...getTemplate(recurrence), dueDate, updatedAt: recurrence.updatedAt });
+    // The end date applies to the scheduled date, so that an occurrence postponed past it is kept.
+    const scheduledDate =
+      occurrence.occurrenceIndex > recurrence.anchorIndex
+        ? getOccurrenceDueDate(recurrence, occurrence.occurrenceIndex)
+        : occurrence.dueDate;
+    if (scheduledDate <= (recurrence.endDate ?? LIMITS.maxDate)) {
+      const dueDate = resetsDueDates ? scheduledDate : occurrence.dueDate;
+      draft.put('tasks', {
+        ...occurrence,
+        ...getTemplate(recurrence),
+        dueDate,
+        updatedAt: recurrence.updatedAt,
+      });
+      rewrittenTasks.push(occurrence);
     } else if (isNotStarted(occurrence)) {
       endedTasks.push(occurrence);
     }
   }
   removeTasks(draft, endedTasks);
-  for (const task of keptTasks) draft.put('tasks', task);
-  replaceCheckpoints(draft, recurrence, keptTasks);
+  keepCheckpointPositions(draft, indexById(rewrittenTasks));
 }
 
 /** Makes the task occurrence 0 of a new recurrence. */
@@ -108,6 +114,22 @@ function reanchorRecurrence(draft: Draft, task: Occurrence, frequency: Frequency
   );
 }
 
+/** A new schedule must not generate tasks for the time that occurrences of the old one already cover. */
+function skipCoveredPeriods(draft: Draft, recurrence: Recurrence, laterOccurrences: Occurrence[]): void {
+  const lastCoveredDate = laterOccurrences
+    .filter(({ occurrenceIndex }) => occurrenceIndex <= recurrence.anchorIndex)
+    .reduce((latest, { dueDate }) => (dueDate > latest ? dueDate : latest), recurrence.anchorDate);
+  const indexes: number[] = [];
+  for (
+    let index = recurrence.anchorIndex + 1;
+    getOccurrenceDueDate(recurrence, index) <= lastCoveredDate;
+    index++
+  ) {
+    indexes.push(index);
+  }
+  addSkippedIndexes(draft, recurrence.id, indexes);
+}
+
 /** Applies the edit that turned `previous` into `task` to the recurrence and its later occurrences. */
 export function updateFollowingOccurrences(
   draft: Draft,
@@ -125,14 +147,19 @@ export function updateFollowingOccurrences(
     ...rule,
     ...anchor,
   });
-  applyRecurrence(draft, recurrence, listLaterOccurrences(draft, previous), hasNewSchedule);
+  const laterOccurrences = listLaterOccurrences(draft, previous);
+  applyRecurrence(draft, recurrence, laterOccurrences, hasNewSchedule);
+  if (hasNewSchedule) skipCoveredPeriods(draft, recurrence, laterOccurrences);
 }
 
 /** Copies the checkpoints of `task` to the recurrence and its later occurrences. */
 export function updateFollowingCheckpoints(draft: Draft, task: Occurrence): void {
   const checkpoints = readCheckpointTemplates(draft, task.id);
   const recurrence = draft.update('recurrences', task.recurrenceId, { checkpoints });
-  replaceCheckpoints(draft, recurrence, listLaterOccurrences(draft, task));
+  // Started tasks keep their checkpoints, which may hold reviews.
+  const laterTasks = listLaterOccurrences(draft, task).filter(isNotStarted);
+  removeCheckpointsOfTasks(draft, new Set(laterTasks.map(({ id }) => id)));
+  putCheckpointsFromTemplates(draft, recurrence, laterTasks);
 }
 
 /** Makes the task the last of its recurrence. Later occurrences that were already started are kept. */

@@ -8,16 +8,6 @@ import { addSkippedIndexes, removeTasks } from './deletion';
 import { replaceProjects } from './projects';
 import { applyRecurrence } from './recurrences';
 
-export function replaceWithBackup(backup: UserData): Command {
-  return (draft) => {
-    for (const table of TABLE_NAMES) {
-      for (const id of draft.base[table].keys()) draft.delete(table, id);
-      for (const record of backup[table].values()) draft.put(table, record);
-    }
-    draft.updateSettings(backup.settings);
-  };
-}
-
 function putNewerRecords<Name extends TableName>(draft: Draft, backup: Tables, table: Name): void {
   const localRecords = (draft.base as Tables)[table];
   for (const record of backup[table].values() as Iterable<RecordTypes[Name]>) {
@@ -27,7 +17,7 @@ function putNewerRecords<Name extends TableName>(draft: Draft, backup: Tables, t
 }
 
 /** A project from the file is united with the local project of the same name. */
-function uniteProjects(draft: Draft): void {
+function mergeProjectsByName(draft: Draft): void {
   const importedProjects = new Set(draft.getTableChanges('projects').upserted);
   const localProjects = [...draft.data.projects.values()].filter((project) => !importedProjects.has(project));
   const localIdsByName = new Map(localProjects.map((project) => [getNameKey(project.name), project.id]));
@@ -42,6 +32,43 @@ function uniteProjects(draft: Draft): void {
 /** True when the user has neither started the task nor edited it since its recurrence was last edited. */
 function isUnedited(task: Task, recurrence: Recurrence): boolean {
   return task.status === 'not_started' && task.updatedAt <= recurrence.updatedAt;
+}
+
+/** An edit of a series gives its unstarted copies a new updatedAt, which must not undo work on the other device. */
+function keepOccurrenceWork(draft: Draft, backup: Tables): void {
+  for (const task of draft.data.tasks.values()) {
+    if (!isOccurrence(task) || !isUnedited(task, draft.get('recurrences', task.recurrenceId))) continue;
+    const worked = [draft.base, backup]
+      .map(({ tasks }) => tasks.get(task.id))
+      .find((copy) => copy && copy.status !== 'not_started');
+    if (!worked) continue;
+    const { status, progressPercent, startedAt, completedAt } = worked;
+    draft.put('tasks', { ...task, status, progressPercent, startedAt, completedAt });
+  }
+}
+
+/** A review cannot be removed by the user, so a newer copy without one has only been moved or regenerated. */
+function keepCheckpointReviews(draft: Draft, backup: Tables): void {
+  for (const checkpoint of draft.data.checkpoints.values()) {
+    if (checkpoint.actualPercent !== null) continue;
+    const reviewed = [draft.base, backup]
+      .map(({ checkpoints }) => checkpoints.get(checkpoint.id))
+      .find((copy) => copy && copy.actualPercent !== null);
+    if (reviewed)
+      draft.put('checkpoints', {
+        ...checkpoint,
+        actualPercent: reviewed.actualPercent,
+        reviewedAt: reviewed.reviewedAt,
+      });
+  }
+}
+
+/** The newer copy of a series' first task can come from a device where the task did not repeat yet. */
+function attachFirstOccurrences(draft: Draft): void {
+  for (const recurrenceId of draft.data.recurrences.keys()) {
+    const task = draft.data.tasks.get(recurrenceId);
+    if (task && !isOccurrence(task)) draft.put('tasks', { ...task, recurrenceId, occurrenceIndex: 0 });
+  }
 }
 
 /** Reconciles the occurrences of a recurrence that exists both locally and in the file. */
@@ -71,7 +98,10 @@ function mergeOccurrences(draft: Draft, backup: Tables, local: Recurrence, occur
 export function mergeBackup(backup: UserData): Command {
   return (draft) => {
     for (const table of TABLE_NAMES) putNewerRecords(draft, backup, table);
-    uniteProjects(draft);
+    mergeProjectsByName(draft);
+    keepOccurrenceWork(draft, backup);
+    keepCheckpointReviews(draft, backup);
+    attachFirstOccurrences(draft);
 
     const allOccurrences = [...draft.data.tasks.values()].filter(isOccurrence);
     for (const local of draft.base.recurrences.values()) {
