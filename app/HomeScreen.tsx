@@ -8,7 +8,7 @@ import { HomeListItem } from '@/components/home/HomeListItem';
 import { PlanSummaryCard } from '@/components/home/PlanSummaryCard';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { useAppState } from '@/contexts/SessionContext';
+import { useScreenState } from '@/hooks/useScreenState';
 import { selectHomeSections } from '@/store/selectors';
 
 const LIST_HEADER = (
@@ -24,7 +24,7 @@ function renderItem(item: HomeItem): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
-  const sections = useAppState(selectHomeSections);
+  const sections = useScreenState(selectHomeSections);
   const items = useMemo(() => listHomeItems(sections), [sections]);
   return (
     <Screen header={<HomeHeader />}>

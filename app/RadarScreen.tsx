@@ -15,9 +15,10 @@ import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useAppState } from '@/contexts/SessionContext';
 import { sumBy } from '@/domain/collections';
-import type { RadarItem } from '@/domain/radar';
+import { getRadarProjectId, type RadarItem } from '@/domain/radar';
 import { RISK_LEVELS, type RiskLevel } from '@/domain/risk';
-import { selectDeficits, selectProject, selectRadar } from '@/store/selectors';
+import { useScreenState } from '@/hooks/useScreenState';
+import { selectDeficits, selectProject, selectRadar, selectTasksById } from '@/store/selectors';
 
 function renderItem(item: RadarItem): ReactElement {
   return <RadarRow item={item} />;
@@ -26,7 +27,8 @@ function renderItem(item: RadarItem): ReactElement {
 export function RadarScreen(): ReactElement {
   const { t } = useLocale();
   const showOverlay = useOverlay();
-  const radar = useAppState(selectRadar);
+  const radar = useScreenState(selectRadar);
+  const tasksById = useScreenState(selectTasksById);
   const hasDeficit = useAppState((state) => selectDeficits(state).length > 0);
   const [level, setLevel] = useState<RiskLevel | null>(null);
   const [chosenProjectId, setChosenProjectId] = useState<ProjectChoice['projectId']>(undefined);
@@ -38,9 +40,9 @@ export function RadarScreen(): ReactElement {
   const items = useMemo(
     () =>
       (level ? radar[level] : radar.critical.concat(radar.high, radar.watch)).filter(
-        (item) => projectId === undefined || item.projectId === projectId,
+        (item) => projectId === undefined || getRadarProjectId(item, tasksById) === projectId,
       ),
-    [radar, level, projectId],
+    [radar, level, projectId, tasksById],
   );
 
   const pickProject = async (): Promise<void> => {

@@ -15,6 +15,7 @@ import { useAppState } from '@/contexts/SessionContext';
 import { groupBy } from '@/domain/collections';
 import type { Project, Task } from '@/domain/records';
 import { createTaskSearch } from '@/domain/search';
+import { useScreenState } from '@/hooks/useScreenState';
 import { selectProjects, selectProjectsById } from '@/store/selectors';
 import { TASK_FILTERS, TASK_LIST_SELECTORS, type TaskFilter } from '@/store/taskListSelectors';
 
@@ -49,7 +50,7 @@ export function TasksScreen(): ReactElement {
   const [filter, setFilter] = useState<TaskFilter>('open');
   const [query, setQuery] = useState('');
   const [swipedTaskId, setSwipedTaskId] = useState<string | null>(null);
-  const tasks = useAppState(TASK_LIST_SELECTORS[filter]);
+  const tasks = useScreenState(TASK_LIST_SELECTORS[filter]);
   const isLoaded = useAppState((state) => filter === 'open' || state.hasClosedTasks);
   const projects = useAppState(selectProjects);
   const projectsById = useAppState(selectProjectsById);

@@ -37,3 +37,7 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
+
+export function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}

@@ -1,16 +1,17 @@
-// Text of only these characters is already in NFC and has no accents. The check avoids String.normalize,
-// which is a native call on Hermes.
-const PLAIN_TEXT = /^[\t\n\r -~가-힣]*$/;
+// Plain characters, ASCII and Hangul syllables, are already in NFC and have no accents. Skipping them avoids
+// String.normalize, which is a native call on Hermes.
+const NON_PLAIN_RUN = /[^\t\n\r -~가-힣]+/g;
 const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/gu;
 const COMBINING_ACCENT = /[\u0300-\u036F]/g;
 
 const MAX_INLINE_LENGTH = 36;
 
+const foldedRuns = new Map<string, string>();
 const nameCollator = new Intl.Collator('ko', { numeric: true });
 
 /** Returns NFC text that SQLite stores unchanged: iOS truncates at NUL, and UTF-8 has no unpaired surrogates. */
 export function normalizeText(text: string): string {
-  if (PLAIN_TEXT.test(text)) return text;
+  if (text.search(NON_PLAIN_RUN) < 0) return text;
   return text.replaceAll('\0', '').replace(UNPAIRED_SURROGATE, '\uFFFD').normalize('NFC');
 }
 
@@ -27,10 +28,18 @@ export function truncateText(text: string): string {
     .trimEnd()}…`;
 }
 
+function removeAccents(run: string): string {
+  let folded = foldedRuns.get(run);
+  if (folded === undefined) {
+    folded = run.normalize('NFD').replace(COMBINING_ACCENT, '').normalize('NFC');
+    foldedRuns.set(run, folded);
+  }
+  return folded;
+}
+
 /** Removes case and accent differences. Hangul stays in composed syllables. */
 export function foldForSearch(text: string): string {
-  if (PLAIN_TEXT.test(text)) return text.toLowerCase();
-  return text.normalize('NFD').replace(COMBINING_ACCENT, '').normalize('NFC').toLowerCase();
+  return text.replace(NON_PLAIN_RUN, removeAccents).toLowerCase();
 }
 
 /** Two names with the same key are the same name. Upper-casing first also folds pairs such as ß and ss. */

@@ -1,8 +1,8 @@
-import { createSelector } from 'reselect';
+import { createSelector, lruMemoize } from 'reselect';
 
 import type { CalendarDate, LocalDateTime } from '@/domain/calendarDate';
 import { groupCheckpointsByTask } from '@/domain/checkpoints';
-import { compareStrings } from '@/domain/collections';
+import { compareStrings, hasSameItems } from '@/domain/collections';
 import type { Dataset } from '@/domain/dataset';
 import { buildHomeSections } from '@/domain/home';
 import { buildRadar } from '@/domain/radar';
@@ -60,10 +60,18 @@ export function selectTaskCheckpoints(state: AppState, taskId: string): readonly
   return selectCheckpointsByTask(state).get(taskId) ?? NO_CHECKPOINTS;
 }
 
-/** Ordered by due date. */
-export const selectOpenTasks = createSelector([selectTasksById], (tasks) =>
-  sortByDueDate([...tasks.values()].filter(isOpen)),
+/** Keeps its identity when only closed tasks change, so that nothing derived from it is recomputed. */
+const selectUnorderedOpenTasks = createSelector(
+  [selectTasksById],
+  (tasks) => [...tasks.values()].filter(isOpen),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: hasSameItems },
+  },
 );
+
+/** Ordered by due date. */
+export const selectOpenTasks = createSelector([selectUnorderedOpenTasks], sortByDueDate);
 
 export const selectCollapsedTasks = createSelector([selectOpenTasks, selectToday], collapseOccurrences);
 
@@ -105,9 +113,9 @@ export const selectHomeSections = createSelector(
 );
 
 export const selectRadar = createSelector(
-  [selectVisibleTasks, selectPendingItems, selectTasksById, selectCheckpointsByTask, selectNow],
-  (openTasks, waitingItems, tasksById, checkpointsByTask, now) =>
-    buildRadar({ openTasks, waitingItems, tasksById, checkpointsByTask, now }),
+  [selectVisibleTasks, selectPendingItems, selectCheckpointsByTask, selectNow],
+  (openTasks, waitingItems, checkpointsByTask, now) =>
+    buildRadar({ openTasks, waitingItems, checkpointsByTask, now }),
 );
 
 export function selectRadarBadgeCount(state: AppState): number {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
 import { getBrandCardStyle } from '@/components/ui/Card';
@@ -25,22 +25,20 @@ const RINGS: Record<RiskLevel, { outerRadius: number; dotRadius: number; startAn
 /** The card is dark in every theme, so the dots always take the dark palette's colours. */
 const DOT_COLORS = PALETTES.dark;
 
-function RingDots({ level, itemCount }: { level: RiskLevel; itemCount: number }): ReactElement {
+function RingDots({ level, itemCount }: { level: RiskLevel; itemCount: number }): ReactElement | null {
+  if (itemCount === 0) return null;
   const { dotRadius, startAngle } = RINGS[level];
   const dotCount = Math.min(itemCount, MAX_DOT_COUNT);
   const size = Math.min(4, (dotRadius * 2.4) / dotCount);
+  // One path of round-capped points draws the whole ring, instead of one native view per dot.
+  const points = Array.from({ length: dotCount }, (_, index) => {
+    const angle = startAngle + (2 * Math.PI * index) / dotCount;
+    return `M${(dotRadius * Math.cos(angle)).toFixed(1)} ${(dotRadius * Math.sin(angle)).toFixed(1)}h0.01`;
+  }).join('');
   return (
-    <G fill={DOT_COLORS[level]}>
-      {Array.from({ length: dotCount }, (_, index) => {
-        const angle = startAngle + (2 * Math.PI * index) / dotCount;
-        const center = { cx: dotRadius * Math.cos(angle), cy: dotRadius * Math.sin(angle) };
-        return (
-          <G key={index}>
-            <Circle {...center} r={size * 2} opacity={0.25} />
-            <Circle {...center} r={size} />
-          </G>
-        );
-      })}
+    <G stroke={DOT_COLORS[level]} strokeLinecap="round" fill="none">
+      <Path d={points} strokeWidth={4 * size} opacity={0.25} />
+      <Path d={points} strokeWidth={2 * size} />
     </G>
   );
 }
