@@ -20,6 +20,8 @@ const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 900;
 /** Below this height, measured in unscaled text points, a sheet's footer must be minimal. */
 const SHORT_HEIGHT = 620;
+/** Reached only on a tablet. */
+const MAX_HEIGHT = 900;
 const TIMING = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps {
@@ -132,6 +134,7 @@ const useStyles = createStyles(({ colors, isHighContrast, isDark, borderWidth })
   sheet: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
+    maxHeight: MAX_HEIGHT,
     flexShrink: 1,
     alignSelf: 'center',
     backgroundColor: colors.background,

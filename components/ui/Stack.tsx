@@ -19,8 +19,8 @@ export function Row({ gap = Spacing.sm, style, ...props }: StackProps): ReactEle
 }
 
 /** A row whose children continue on the next line when they do not fit. */
-export function WrapRow({ gap = Spacing.sm, style, ...props }: StackProps): ReactElement {
-  return <Row gap={0} style={[styles.wrap, { columnGap: gap }, style]} {...props} />;
+export function WrapRow({ gap = Spacing.sm, style, ...props }: Omit<StackProps, 'fill'>): ReactElement {
+  return <View style={[styles.row, styles.wrap, { columnGap: gap }, style]} {...props} />;
 }
 
 /** Equal columns, which stack when the screen is narrow or the text is large. */
