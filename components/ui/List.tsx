@@ -1,12 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Spacing } from '@/constants/theme';
 import { useRowTransitions } from '@/hooks/useRowTransitions';
 
-import { ListCell, ListTransitionContext } from './ListCell';
+import { ListCell, ListContext } from './ListCell';
 
 interface ListProps<Item> {
   items: readonly Item[];
@@ -27,10 +27,17 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   const { bottom } = useSafeAreaInsets();
   const isTransitioning = useRowTransitions(listRef);
+  const listState = useMemo(
+    () => ({
+      isTransitioning,
+      hasLayout: (index: number) => listRef.current?.getLayout(index) !== undefined,
+    }),
+    [isTransitioning],
+  );
   const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
 
   return (
-    <ListTransitionContext value={isTransitioning}>
+    <ListContext value={listState}>
       <FlashList
         CellRendererComponent={ListCell}
         ref={listRef}
@@ -47,7 +54,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: Spacing.md, paddingBottom: bottom + Spacing.xl }}
       />
-    </ListTransitionContext>
+    </ListContext>
   );
 }
 
